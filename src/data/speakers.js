@@ -1,0 +1,1 @@
+export const SPEAKERS = ['Dhritarashtra', 'Sanjaya', 'Arjuna', 'Krishna'];
