@@ -1,0 +1,39 @@
+import * as v from 'valibot';
+import { voiceSchema } from './schemas.js';
+
+export const TEXT_SCALE_RANGE = { min: 0.85, max: 1.5, step: 0.05 };
+export const ANCHOR_KINDS = ['morningTea', 'bath', 'sleep', 'custom'];
+
+const settingsSchema = v.object({
+  language: v.picklist(['hi', 'en']),
+  voice: voiceSchema,
+  textScale: v.pipe(v.number(), v.minValue(TEXT_SCALE_RANGE.min), v.maxValue(TEXT_SCALE_RANGE.max)),
+  // A preset is stored by kind so that it follows the language. `anchor` is the text of the custom kind.
+  anchorKind: v.picklist(ANCHOR_KINDS),
+  anchor: v.string(),
+  reminderOn: v.boolean(),
+  reminderTime: v.pipe(v.string(), v.isoTime()),
+});
+
+export function createSettingsStore(persistence, deviceLanguage) {
+  const store = persistence.createPersistedStore({
+    name: 'settings',
+    version: 1,
+    schema: settingsSchema,
+    defaultState: {
+      language: deviceLanguage === 'hi' ? 'hi' : 'en',
+      voice: 'female',
+      textScale: 1,
+      anchorKind: 'morningTea',
+      anchor: '',
+      reminderOn: false,
+      reminderTime: '07:30',
+    },
+  });
+
+  function updateSettings(changes) {
+    store.setState(v.parse(settingsSchema, { ...store.getState(), ...changes }));
+  }
+
+  return { ...store, updateSettings };
+}
