@@ -30,6 +30,8 @@ export default {
       displayName: 'unit',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/unit/**/*.test.js'],
+      // Fastify and its plugins require these ES modules, which Jest cannot load as they are.
+      transformIgnorePatterns: ['/node_modules/(?!(cookie|content-disposition|glob)/)'],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { inspectMp3 } from '../../src/engine/audioCache/mp3.js';
 import { createMp3Bytes } from '../fakes/mp3Bytes.js';

@@ -75,7 +75,7 @@ describe('switches', () => {
 
   test('delayMs holds a response until the client times out', async () => {
     await putSwitches({ delayMs: 600_000, durationMs: 100 });
-    const address = await server.listen({ host: '127.0.0.1' });
+    const address = await server.listen({ host: '127.0.0.1', port: 0 });
 
     const response = fetch(address + CLIP_PATH, { signal: AbortSignal.timeout(500) });
 
@@ -90,7 +90,7 @@ describe('switches', () => {
 
   test('dropConnection disconnects in the middle of the body', async () => {
     await putSwitches({ failure: 'dropConnection' });
-    const address = await server.listen({ host: '127.0.0.1' });
+    const address = await server.listen({ host: '127.0.0.1', port: 0 });
 
     const response = await fetch(address + CLIP_PATH);
 
