@@ -51,7 +51,8 @@ export function inspectMp3(bytes) {
   return { durationMs: Math.round((sampleCount * 1000) / firstFrame.sampleRate) };
 }
 
-function skipId3v2Tags(bytes) {
+/** Returns the offset of the first byte after any ID3v2 tags. */
+export function skipId3v2Tags(bytes) {
   let offset = 0;
   while (offset + ID3V2_HEADER_BYTES <= bytes.length && hasText(bytes, offset, 'ID3')) {
     // The size is a "syncsafe" integer: four bytes of seven bits each.
