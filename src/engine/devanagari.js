@@ -13,3 +13,20 @@ export function findAksharas(text) {
 export function countSyllables(text) {
   return findAksharas(text).length;
 }
+
+const ZERO_WIDTH_SPACE = '\u200b';
+
+function splitLongWord(word, maxAksharaCount) {
+  const aksharas = findAksharas(word);
+  const segmentLength = Math.ceil(aksharas.length / Math.ceil(aksharas.length / maxAksharaCount));
+  const segmentStarts = [0];
+  for (let index = segmentLength; index < aksharas.length; index += segmentLength) {
+    segmentStarts.push(aksharas[index].start);
+  }
+  return segmentStarts.map((start, index) => word.slice(start, segmentStarts[index + 1]));
+}
+
+/** Divides each word longer than `maxAksharaCount` into even segments joined by a zero-width space. */
+export function insertBreakOpportunities(text, maxAksharaCount) {
+  return text.replace(/[^ \n-]+/g, (word) => splitLongWord(word, maxAksharaCount).join(ZERO_WIDTH_SPACE));
+}

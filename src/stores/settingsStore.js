@@ -35,5 +35,13 @@ export function createSettingsStore(persistence, deviceLanguage) {
     store.setState(v.parse(settingsSchema, { ...store.getState(), ...changes }));
   }
 
-  return { ...store, updateSettings };
+  // A native slider reports single-precision values, such as 0.849999, that fall outside the range.
+  function setTextScale(value) {
+    const roundedValue = Math.round(value * 100) / 100;
+    updateSettings({
+      textScale: Math.min(TEXT_SCALE_RANGE.max, Math.max(TEXT_SCALE_RANGE.min, roundedValue)),
+    });
+  }
+
+  return { ...store, updateSettings, setTextScale };
 }

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { getMsUntilMidnight } from '../engine/localDate.js';
+
+/** Keeps the lifecycle store in step with the app's state and with the local date. */
+export function useLifecycleTracking(lifecycle) {
+  useEffect(() => {
+    let midnightTimer;
+
+    function refreshDate() {
+      lifecycle.refreshToday();
+      clearTimeout(midnightTimer);
+      midnightTimer = setTimeout(refreshDate, getMsUntilMidnight());
+    }
+
+    refreshDate();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      refreshDate();
+      lifecycle.setState({ isForeground: appState === 'active' });
+    });
+    return () => {
+      clearTimeout(midnightTimer);
+      subscription.remove();
+    };
+  }, [lifecycle]);
+}

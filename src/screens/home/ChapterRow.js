@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../components/AppText.js';
+import { ChapterBadge } from '../../components/ChapterBadge.js';
+import { Icon } from '../../components/Icon.js';
+import { ListRow } from '../../components/ListRow.js';
+import { ProgressBar } from '../../components/ProgressBar.js';
+import { useAppModel, useSetting } from '../../context/appModel.js';
+import { getChapterName } from '../../data/chapters.js';
+import { countReadVerses, getOpeningVerseId, getPercent } from '../../engine/progress.js';
+import { spacing } from '../../theme/spacing.js';
+
+function ChapterProgress({ readCount, total }) {
+  const { t } = useTranslation();
+  if (readCount === total) return <Icon name="check-circle" size={24} color="success" />;
+  return (
+    <View style={styles.progress}>
+      <AppText variant="caption" color="textMuted" align="right" maxFontSizeMultiplier={1.2}>
+        {readCount === 0 ? t('home.verseCount', { count: total }) : `${readCount} / ${total}`}
+      </AppText>
+      {readCount > 0 && <ProgressBar percent={getPercent(readCount, total)} />}
+    </View>
+  );
+}
+
+export function ChapterRow({ chapter }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { readMarks } = useAppModel();
+  const readCount = useStore(readMarks, (state) => countReadVerses(state.readAtByVerseId, chapter.number));
+  const total = chapter.verseCount;
+  const name = getChapterName(chapter.number, useSetting('language'));
+  const progressLabel =
+    readCount === total ? t('home.chapterFinished') : t('home.readProgress', { readCount, total });
+
+  function openChapter() {
+    navigation.navigate('Reader', {
+      verseId: getOpeningVerseId(readMarks.getState().readAtByVerseId, chapter.number),
+    });
+  }
+
+  return (
+    <ListRow
+      aria-label={`${t('common.chapter', { chapter: chapter.number })}, ${name}, ${progressLabel}`}
+      leading={<ChapterBadge chapterNumber={chapter.number} />}
+      title={chapter.nameSa}
+      subtitle={name}
+      trailing={<ChapterProgress readCount={readCount} total={total} />}
+      onPress={openChapter}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { minWidth: 56, gap: spacing.xs },
+});
