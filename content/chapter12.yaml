@@ -6,7 +6,7 @@
   en: >-
     Some devotees, always steadfast in this way, worship you, and others worship the imperishable, the unmanifest. Which of them know yoga best?
   hi: >-
-    जो भक्त इस प्रकार निरंतर योगयुक्त रहकर आपकी उपासना करते हैं, और जो अव्यक्त अक्षर की उपासना करते हैं, उनमें योग को सबसे अच्छा कौन जानते हैं?
+    जो भक्त इस प्रकार निरंतर योगयुक्त रहकर आपकी उपासना करते हैं, और जो अव्यक्त अक्षर की उपासना करते हैं, उनमें योग के श्रेष्ठ ज्ञाता कौन हैं?
   words: |
     evam | in this way | इस प्रकार
     satata-yuktāḥ | always steadfast | निरंतर योगयुक्त
@@ -56,7 +56,7 @@
   en: >-
     But there are those who worship the imperishable, which is beyond description, unmanifest, present everywhere and beyond thought, unchanging, unmoving and constant.
   hi: >-
-    परंतु जो उस अक्षर की उपासना करते हैं, जो वर्णन से परे, अव्यक्त, सर्वव्यापी, अचिंत्य, निर्विकार, अचल और नित्य है,
+    परंतु कुछ लोग उस अक्षर की उपासना करते हैं, जो वर्णन से परे, अव्यक्त, सर्वव्यापी, अचिंत्य, निर्विकार, अचल और नित्य है।
   words: |
     ye | those who | जो
     tu | but | परंतु
@@ -121,7 +121,7 @@
   en: >-
     But there are those who give up all their actions to me, hold me as supreme, and worship me, meditating on me with a yoga that turns to nothing else.
   hi: >-
-    परंतु जो सब कर्म मुझे सौंपकर, मुझे परम मानकर, अनन्य योग से ही मेरा ध्यान करते हुए मेरी उपासना करते हैं,
+    परंतु कुछ लोग सब कर्म मुझे सौंपकर और मुझे परम मानकर, अनन्य योग से ही मेरा ध्यान करते हुए मेरी उपासना करते हैं।
   words: |
     ye | those who | जो
     tu | but | परंतु
@@ -145,7 +145,7 @@
   en: >-
     For those whose minds are fixed on me, Partha, I soon become the one who lifts them out of the ocean of death and rebirth.
   hi: >-
-    हे पार्थ, मुझमें चित्त लगाने वाले उन लोगों का मैं शीघ्र ही मृत्युरूप संसार-सागर से उद्धार करने वाला बन जाता हूँ।
+    हे पार्थ, जिनका चित्त मुझमें लगा है, उन्हें मैं मृत्यु और पुनर्जन्म के सागर से शीघ्र ही उबार लेता हूँ।
   words: |
     teṣām | for those | उनका
     aham | I | मैं
@@ -212,7 +212,7 @@
     - अभ्यासेऽप्यसमर्थोऽसि मत्कर्मपरमो भव
     - मदर्थमपि कर्माणि कुर्वन्सिद्धिमवाप्स्यसि
   en: >-
-    If even practice is beyond you, make working for me your highest aim. By doing actions for my sake, too, you will reach perfection.
+    If even practice is beyond you, make working for me your highest aim. Even by acting for my sake you will reach perfection.
   hi: >-
     यदि तुम अभ्यास में भी असमर्थ हो, तो मेरे लिए कर्म करने में तत्पर हो जाओ। मेरे लिए कर्म करते हुए भी तुम सिद्धि पा लोगे।
   words: |
@@ -223,7 +223,7 @@
     mat-karma-paramaḥ | intent on working for me | मेरे लिए कर्म में तत्पर
     bhava | be | हो जाओ
     mat-artham | for my sake | मेरे लिए
-    api | too | भी
+    api | even | भी
     karmāṇi | actions | कर्मों को
     kurvan | doing | करते हुए
     siddhim | perfection | सिद्धि को
@@ -281,9 +281,9 @@
     - अद्वेष्टा सर्वभूतानां मैत्रः करुण एव च
     - निर्ममो निरहङ्कारः समदुःखसुखः क्षमी
   en: >-
-    One who hates no being, who is friendly and compassionate, free of possessiveness and ego, the same in pain and pleasure, and forgiving;
+    Such a person hates no being, and is friendly and compassionate, free of possessiveness and ego, the same in pain and pleasure, and forgiving.
   hi: >-
-    जो किसी प्राणी से द्वेष नहीं करता, मित्रभाव और करुणा रखता है, ममता और अहंकार से रहित है, दुःख और सुख में समान है और क्षमाशील है;
+    ऐसा मनुष्य किसी प्राणी से द्वेष नहीं करता और मित्रभाव तथा करुणा रखता है। वह ममता और अहंकार से रहित, दुःख और सुख में समान और क्षमाशील होता है।
   words: |
     adveṣṭā | one without hatred | द्वेष न करने वाला
     sarva-bhūtānām | for all beings | सब प्राणियों से
@@ -304,7 +304,7 @@
   en: >-
     The yogi who is always content, self-controlled and firm in resolve, whose mind and understanding are offered to me: that devotee of mine is dear to me.
   hi: >-
-    जो योगी सदा संतुष्ट है, मन को वश में रखता है, दृढ़ निश्चय वाला है और मन तथा बुद्धि मुझे अर्पित कर चुका है, वह मेरा भक्त मुझे प्रिय है।
+    जो योगी सदा संतुष्ट है, मन को वश में रखता है, दृढ़ निश्चय वाला है और मन तथा बुद्धि मुझे अर्पित कर चुका है, मेरा वह भक्त मुझे प्रिय है।
   words: |
     santuṣṭaḥ | content | संतुष्ट
     satatam | always | सदा
@@ -354,14 +354,14 @@
   en: >-
     One who expects nothing, who is pure, capable, impartial and free from distress, who relinquishes all undertakings: that devotee of mine is dear to me.
   hi: >-
-    जो अपेक्षा से रहित, पवित्र, कुशल, तटस्थ और व्यथा से मुक्त है, और जिसने सब आरंभों का त्याग कर दिया है, वह मेरा भक्त मुझे प्रिय है।
+    जो अपेक्षा से रहित, पवित्र, कुशल, तटस्थ और व्यथा से मुक्त है, और जिसने सब कार्यों का आरंभ त्याग दिया है, मेरा वह भक्त मुझे प्रिय है।
   words: |
     anapekṣaḥ | expecting nothing | अपेक्षा से रहित
     śuciḥ | pure | पवित्र
     dakṣaḥ | capable | कुशल
     udāsīnaḥ | impartial | तटस्थ
     gata-vyathaḥ | free from distress | व्यथा से मुक्त
-    sarva-ārambha-parityāgī | relinquishing all undertakings | सब आरंभों का त्यागी
+    sarva-ārambha-parityāgī | relinquishing all undertakings | सब कार्यों के आरंभ का त्यागी
     yaḥ | who | जो
     mat-bhaktaḥ | my devotee | मेरा भक्त
     saḥ | he | वह
@@ -376,7 +376,7 @@
   en: >-
     One who neither exults nor hates, neither grieves nor craves, who relinquishes both good and bad and is full of devotion, is dear to me.
   hi: >-
-    जो न हर्षित होता है, न द्वेष करता है, न शोक करता है, न कामना करता है, और जो शुभ तथा अशुभ का त्यागी और भक्ति से युक्त है, वह मुझे प्रिय है।
+    जो न हर्ष से फूलता है और न द्वेष रखता है, जिसे न शोक होता है और न कोई चाह, और जिसने शुभ-अशुभ दोनों को त्याग दिया है, ऐसा भक्तिमान मनुष्य मुझे प्रिय है।
   words: |
     yaḥ | who | जो
     na | neither | न
@@ -400,9 +400,9 @@
     - समः शत्रौ च मित्रे च तथा मानापमानयोः
     - शीतोष्णसुखदुःखेषु समः सङ्गविवर्जितः
   en: >-
-    One who is the same to foe and friend, and likewise in honour and dishonour, the same in cold and heat, pleasure and pain, and free from attachment;
+    Such a person is the same to foe and friend, and likewise in honour and dishonour, the same in cold and heat, pleasure and pain, and is free from attachment.
   hi: >-
-    जो शत्रु और मित्र के प्रति तथा मान और अपमान में समान है, सर्दी-गर्मी और सुख-दुःख में समान है और आसक्ति से रहित है;
+    ऐसा मनुष्य शत्रु और मित्र के प्रति तथा मान और अपमान में समान रहता है। वह सर्दी-गर्मी और सुख-दुःख में एक-सा और आसक्ति से रहित होता है।
   words: |
     samaḥ | the same | समान
     śatrau | to a foe | शत्रु के प्रति
@@ -443,7 +443,7 @@
     - ये तु धर्म्यामृतमिदं यथोक्तं पर्युपासते
     - श्रद्दधाना मत्परमा भक्तास्तेऽतीव मे प्रियाः
   en: >-
-    But those devotees who follow this nectar of dharma just as it has been told, full of faith and holding me as supreme, are exceedingly dear to me.
+    But those devotees who give themselves to this nectar of dharma just as it has been told, full of faith and holding me as supreme, are exceedingly dear to me.
   hi: >-
     परंतु जो श्रद्धा रखते हुए और मुझे परम मानकर इस धर्ममय अमृत का, जैसा कहा गया है वैसा ही, सेवन करते हैं, वे भक्त मुझे अत्यंत प्रिय हैं।
   words: |
@@ -452,7 +452,7 @@
     dharmya-amṛtam | nectar of dharma | धर्ममय अमृत का
     idam | this | इस
     yathā-uktam | as it has been told | जैसा कहा गया है
-    paryupāsate | follow | सेवन करते हैं
+    paryupāsate | give themselves to | सेवन करते हैं
     śraddadhānāḥ | full of faith | श्रद्धा रखते हुए
     mat-paramāḥ | holding me as supreme | मुझे परम मानने वाले
     bhaktāḥ | devotees | भक्त
