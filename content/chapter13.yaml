@@ -30,9 +30,9 @@
     - इदं शरीरं कौन्तेय क्षेत्रमित्यभिधीयते
     - एतद्यो वेत्ति तं प्राहुः क्षेत्रज्ञ इति तद्विदः
   en: >-
-    This body, son of Kunti, is called the field. Those who understand these things call the one who knows it the knower of the field.
+    This body, son of Kunti, is called the field. The one who knows it is called the knower of the field by those who understand these things.
   hi: >-
-    हे कुंतीपुत्र, यह शरीर क्षेत्र कहलाता है। जो इसे जानता है, उसे इस विषय के जानकार क्षेत्रज्ञ कहते हैं।
+    हे कुंतीपुत्र, यह शरीर क्षेत्र कहलाता है। जो इसे जानता है, इस विषय के जानकार उसे क्षेत्रज्ञ कहते हैं।
   words: |
     idam | this | यह
     śarīram | body | शरीर
@@ -112,7 +112,7 @@
   en: >-
     The seers have sung of it in many ways, separately in various Vedic hymns, and also in the well-reasoned and conclusive words of the aphorisms on Brahman.
   hi: >-
-    इसे ऋषियों ने बहुत प्रकार से गाया है, विविध वेदमंत्रों में अलग-अलग गाया है, और ब्रह्मसूत्र के युक्तिपूर्ण तथा सुनिश्चित पदों में भी।
+    ऋषियों ने इसका गान बहुत प्रकार से किया है: विविध वेदमंत्रों में अलग-अलग, और ब्रह्मसूत्र के युक्तिपूर्ण तथा सुनिश्चित पदों में भी।
   words: |
     ṛṣibhiḥ | by the seers | ऋषियों द्वारा
     bahudhā | in many ways | बहुत प्रकार से
@@ -132,7 +132,7 @@
     - महाभूतान्यहङ्कारो बुद्धिरव्यक्तमेव च
     - इन्द्रियाणि दशैकं च पञ्च चेन्द्रियगोचराः
   en: >-
-    There are the great elements, the ego, the intellect and the unmanifest; the ten senses and the one; and the five objects of the senses.
+    There are the great elements, the ego, the intellect and the unmanifest; the ten senses and the one mind; and the five objects of the senses.
   hi: >-
     महाभूत, अहंकार, बुद्धि और अव्यक्त हैं; दस इंद्रियाँ और एक मन है; तथा इंद्रियों के पाँच विषय हैं।
   words: |
@@ -158,13 +158,13 @@
   en: >-
     Desire, aversion, pleasure, pain, the body as a whole, awareness and steadiness: this, briefly described, is the field with its changes.
   hi: >-
-    इच्छा, द्वेष, सुख, दुख, शरीर का पिंड, चेतना और धैर्य: इस प्रकार यह क्षेत्र अपने विकारों सहित संक्षेप में बताया गया।
+    इच्छा, द्वेष, सुख, दुःख, समूचा शरीर, चेतना और धैर्य: इस प्रकार यह क्षेत्र अपने विकारों सहित संक्षेप में बताया गया।
   words: |
     icchā | desire | इच्छा
     dveṣaḥ | aversion | द्वेष
     sukham | pleasure | सुख
-    duḥkham | pain | दुख
-    saṅghātaḥ | the body as a whole | शरीर का पिंड
+    duḥkham | pain | दुःख
+    saṅghātaḥ | the body as a whole | समूचा शरीर
     cetanā | awareness | चेतना
     dhṛtiḥ | steadiness | धैर्य
     etat | this | यह
@@ -179,9 +179,9 @@
     - अमानित्वमदम्भित्वमहिंसा क्षान्तिरार्जवम्
     - आचार्योपासनं शौचं स्थैर्यमात्मविनिग्रहः
   en: >-
-    Freedom from pride, freedom from pretence, non-violence, patience, uprightness, service to the teacher, purity, steadiness and self-control;
+    Freedom from pride, freedom from pretence, non-violence, patience, uprightness, service to the teacher, purity, steadiness and self-control.
   hi: >-
-    अभिमान न होना, दिखावा न करना, अहिंसा, क्षमा, सरलता, गुरु की सेवा, पवित्रता, स्थिरता और आत्मसंयम;
+    अभिमान न होना, दिखावा न करना, अहिंसा, क्षमा, सरलता, गुरु की सेवा, पवित्रता, स्थिरता और आत्मसंयम।
   words: |
     amānitvam | freedom from pride | अभिमान न होना
     adambhitvam | freedom from pretence | दिखावा न करना
@@ -199,16 +199,16 @@
     - इन्द्रियार्थेषु वैराग्यमनहङ्कार एव च
     - जन्ममृत्युजराव्याधिदुःखदोषानुदर्शनम्
   en: >-
-    Dispassion towards the objects of the senses, and freedom from ego; keeping in view the pain and harm in birth, death, old age and sickness;
+    Dispassion towards the objects of the senses, and freedom from ego; keeping in view the pain and harm in birth, death, old age and sickness.
   hi: >-
-    इंद्रियों के विषयों में वैराग्य और अहंकार का न होना; जन्म, मृत्यु, बुढ़ापे और रोग में दुख तथा दोष को बार-बार देखना;
+    इंद्रियों के विषयों में वैराग्य और अहंकार का न होना; जन्म, मृत्यु, बुढ़ापे और रोग में दुःख तथा दोष को बार-बार देखना।
   words: |
     indriya-artheṣu | towards the sense objects | इंद्रियों के विषयों में
     vairāgyam | dispassion | वैराग्य
     anahaṅkāraḥ | freedom from ego | अहंकार का न होना
     eva | also | भी
     ca | and | और
-    janma-mṛtyu-jarā-vyādhi-duḥkha-doṣa-anudarśanam | seeing pain in birth, death, age, sickness | जन्म, मृत्यु, बुढ़ापे, रोग में दुख-दोष देखना
+    janma-mṛtyu-jarā-vyādhi-duḥkha-doṣa-anudarśanam | finding birth, death, age, sickness painful, harmful | जन्म, मृत्यु, बुढ़ापे, रोग में दुःख-दोष देखना
 
 - verse: 10
   speaker: Krishna
@@ -216,9 +216,9 @@
     - असक्तिरनभिष्वङ्गः पुत्रदारगृहादिषु
     - नित्यं च समचित्तत्वमिष्टानिष्टोपपत्तिषु
   en: >-
-    Freedom from attachment, not clinging to son, wife, home and the like, and constant evenness of mind whether what comes is welcome or unwelcome;
+    Freedom from attachment, not clinging to son, wife, home and the like, and constant evenness of mind whether what comes is welcome or unwelcome.
   hi: >-
-    आसक्ति का न होना, पुत्र, पत्नी, घर आदि में ममता से न बँधना, और प्रिय या अप्रिय की प्राप्ति में चित्त का सदा सम रहना;
+    आसक्ति का न होना, पुत्र, पत्नी, घर आदि में ममता से न बँधना, और प्रिय या अप्रिय की प्राप्ति में चित्त का सदा सम रहना।
   words: |
     asaktiḥ | freedom from attachment | आसक्ति का न होना
     anabhiṣvaṅgaḥ | not clinging | ममता से न बँधना
@@ -234,9 +234,9 @@
     - मयि चानन्ययोगेन भक्तिरव्यभिचारिणी
     - विविक्तदेशसेवित्वमरतिर्जनसंसदि
   en: >-
-    Unswerving devotion to me through undivided yoga, seeking out solitary places, and taking no delight in crowds of people;
+    Unswerving devotion to me through undivided yoga, seeking out solitary places, and taking no delight in crowds of people.
   hi: >-
-    अनन्य योग से मुझमें अटल भक्ति, एकांत स्थान में रहने का स्वभाव और लोगों की भीड़ में रुचि न होना;
+    अनन्य योग से मुझमें अटल भक्ति, एकांत स्थान में रहने का स्वभाव और लोगों की भीड़ में रुचि न होना।
   words: |
     mayi | to me | मुझमें
     ca | and | और
@@ -253,11 +253,11 @@
     - अध्यात्मज्ञाननित्यत्वं तत्त्वज्ञानार्थदर्शनम्
     - एतज्ज्ञानमिति प्रोक्तमज्ञानं यदतोऽन्यथा
   en: >-
-    Constancy in knowledge of the Self, and seeing the goal of knowing the truth: all this is declared to be knowledge. Whatever is contrary to it is ignorance.
+    Constancy in knowledge of the inner Self, and seeing the goal of knowing the truth: all this is declared to be knowledge. Whatever is contrary to it is ignorance.
   hi: >-
     अध्यात्म के ज्ञान में नित्य स्थित रहना और तत्त्वज्ञान के लक्ष्य को देखना: यह सब ज्ञान कहा गया है। जो इससे विपरीत है, वह अज्ञान है।
   words: |
-    adhyātma-jñāna-nityatvam | constancy in knowledge of the Self | अध्यात्म के ज्ञान में नित्य स्थिति
+    adhyātma-jñāna-nityatvam | constancy in knowledge of the inner Self | अध्यात्म के ज्ञान में नित्य स्थिति
     tattva-jñāna-artha-darśanam | seeing the goal of knowing the truth | तत्त्वज्ञान के लक्ष्य को देखना
     etat | this | यह
     jñānam | knowledge | ज्ञान
@@ -276,7 +276,7 @@
   en: >-
     I will tell you what is to be known, by knowing which one attains immortality. It is the supreme Brahman, without beginning. It is called neither being nor non-being.
   hi: >-
-    जो जानने योग्य है और जिसे जानकर मनुष्य अमरता पाता है, उसे मैं बताऊँगा। वह अनादि परम ब्रह्म है; उसे न सत कहा जाता है, न असत।
+    जो जानने योग्य है और जिसे जानकर मनुष्य अमरता पाता है, उसे मैं बताऊँगा। वह अनादि परम ब्रह्म है; उसे न सत् कहा जाता है, न असत्।
   words: |
     jñeyam | to be known | जानने योग्य
     yat | which is | जो
@@ -290,10 +290,10 @@
     param | supreme | परम
     brahma | Brahman | ब्रह्म
     na | neither | न
-    sat | being | सत
+    sat | being | सत्
     tat | it | वह
     na | nor | न
-    asat | non-being | असत
+    asat | non-being | असत्
     ucyate | is called | कहा जाता है
 
 - verse: 14
@@ -469,14 +469,14 @@
   en: >-
     Nature is said to be the cause in producing effects and instruments. Spirit is said to be the cause in experiencing pleasures and pains.
   hi: >-
-    कार्य और करण को उत्पन्न करने में प्रकृति हेतु कही जाती है, और सुख-दुखों को भोगने में पुरुष हेतु कहा जाता है।
+    कार्य और करण को उत्पन्न करने में प्रकृति हेतु कही जाती है, और सुख-दुःखों को भोगने में पुरुष हेतु कहा जाता है।
   words: |
     kārya-karaṇa-kartṛtve | in producing effects and instruments | कार्य और करण की उत्पत्ति में
     hetuḥ | the cause | हेतु
     prakṛtiḥ | nature | प्रकृति
     ucyate | is said to be | कही जाती है
     puruṣaḥ | spirit | पुरुष
-    sukha-duḥkhānām | of pleasures and pains | सुख-दुखों के
+    sukha-duḥkhānām | of pleasures and pains | सुख-दुःखों के
     bhoktṛtve | in the experiencing | भोगने में
     hetuḥ | the cause | हेतु
     ucyate | is said to be | कहा जाता है
@@ -534,9 +534,9 @@
     - य एवं वेत्ति पुरुषं प्रकृतिं च गुणैः सह
     - सर्वथा वर्तमानोऽपि न स भूयोऽभिजायते
   en: >-
-    Whoever knows spirit, and nature with its gunas, in this way is not born again, however he may be living.
+    Whoever has this knowledge of spirit, and of nature with its gunas, is not born again, whatever his way of life.
   hi: >-
-    जो इस प्रकार पुरुष को और गुणों सहित प्रकृति को जानता है, वह किसी भी प्रकार से रहता हुआ भी फिर जन्म नहीं लेता।
+    जो इस प्रकार पुरुष को और गुणों सहित प्रकृति को जानता है, वह चाहे जिस प्रकार रहे, फिर जन्म नहीं लेता।
   words: |
     yaḥ | whoever | जो
     evam | in this way | इस प्रकार
@@ -628,7 +628,7 @@
     - समं सर्वेषु भूतेषु तिष्ठन्तं परमेश्वरम्
     - विनश्यत्स्वविनश्यन्तं यः पश्यति स पश्यति
   en: >-
-    Whoever sees the supreme Lord dwelling equally in all beings, not perishing when they perish, truly sees.
+    The supreme Lord dwells equally in all beings and does not perish when they perish. Whoever sees this truly sees.
   hi: >-
     जो परमेश्वर को सब प्राणियों में समान रूप से स्थित और उनके नष्ट होने पर भी नष्ट न होता हुआ देखता है, वही वास्तव में देखता है।
   words: |
@@ -650,7 +650,7 @@
     - समं पश्यन्हि सर्वत्र समवस्थितमीश्वरम्
     - न हिनस्त्यात्मनात्मानं ततो याति परां गतिम्
   en: >-
-    For, seeing the same Lord present everywhere alike, he does not harm the Self by himself, and so he reaches the highest goal.
+    For one who sees the same Lord present everywhere alike does not bring harm on the Self by his own doing, and so he reaches the highest goal.
   hi: >-
     क्योंकि सर्वत्र एक-से स्थित ईश्वर को समान देखता हुआ वह स्वयं अपनी आत्मा की हानि नहीं करता, इसलिए परम गति को प्राप्त होता है।
   words: |
