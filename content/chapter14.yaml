@@ -56,11 +56,11 @@
   en: >-
     The great Brahman is my womb, and in it I place the seed. From that comes the birth of all beings, Bharata.
   hi: >-
-    हे भारत, महत ब्रह्म मेरी योनि है; उसमें मैं गर्भ स्थापित करता हूँ। उसी से सब प्राणियों की उत्पत्ति होती है।
+    हे भारत, महत् ब्रह्म मेरी योनि है; उसमें मैं गर्भ स्थापित करता हूँ। उसी से सब प्राणियों की उत्पत्ति होती है।
   words: |
     mama | my | मेरी
     yoniḥ | womb | योनि
-    mahat | the great | महत
+    mahat | the great | महत्
     brahma | Brahman (here, nature) | ब्रह्म (यहाँ प्रकृति)
     tasmin | in it | उसमें
     garbham | the seed | गर्भ को
@@ -80,7 +80,7 @@
   en: >-
     Whatever forms are born in any womb, son of Kunti, the great Brahman is their womb, and I am the father who gives the seed.
   hi: >-
-    हे कुंतीपुत्र, सब योनियों में जितने शरीर उत्पन्न होते हैं, महत ब्रह्म उनकी योनि है और मैं बीज देने वाला पिता हूँ।
+    हे कुंतीपुत्र, सब योनियों में जितने शरीर उत्पन्न होते हैं, महत् ब्रह्म उनकी योनि है और मैं बीज देने वाला पिता हूँ।
   words: |
     sarva-yoniṣu | in all wombs | सब योनियों में
     kaunteya | O son of Kunti (Arjuna) | हे कुंतीपुत्र (अर्जुन)
@@ -89,7 +89,7 @@
     yāḥ | whatever | जो
     tāsām | of them | उनकी
     brahma | Brahman (here, nature) | ब्रह्म (यहाँ प्रकृति)
-    mahat | the great | महत
+    mahat | the great | महत्
     yoniḥ | the womb | योनि
     aham | I | मैं
     bīja-pradaḥ | who gives the seed | बीज देने वाला
@@ -125,13 +125,13 @@
   en: >-
     Of these, sattva, being pure, gives light and is free of ill. It binds through attachment to happiness and attachment to knowledge, sinless one.
   hi: >-
-    हे निष्पाप, उनमें सत्त्वगुण निर्मल होने के कारण प्रकाश देने वाला और विकाररहित है। वह सुख की आसक्ति और ज्ञान की आसक्ति से बाँधता है।
+    हे निष्पाप, उनमें सत्त्वगुण निर्मल होने के कारण प्रकाश देने वाला और पीड़ारहित है। वह सुख की आसक्ति और ज्ञान की आसक्ति से बाँधता है।
   words: |
     tatra | of these | उनमें
     sattvam | sattva | सत्त्वगुण
     nirmalatvāt | because of its purity | निर्मल होने के कारण
     prakāśakam | giving light | प्रकाश देने वाला
-    anāmayam | free of ill | विकाररहित
+    anāmayam | free of ill | पीड़ारहित
     sukha-saṅgena | through attachment to happiness | सुख की आसक्ति से
     badhnāti | binds | बाँधता है
     jñāna-saṅgena | through attachment to knowledge | ज्ञान की आसक्ति से
@@ -238,7 +238,7 @@
   en: >-
     When the light that is knowledge arises at all the gates of this body, then one should know that sattva has grown strong.
   hi: >-
-    जब इस शरीर के सब द्वारों में ज्ञान रूपी प्रकाश उत्पन्न होता है, तब जानना चाहिए कि सत्त्वगुण बढ़ा हुआ है।
+    जब इस शरीर के सब द्वारों में ज्ञानरूपी प्रकाश उत्पन्न होता है, तब जानना चाहिए कि सत्त्वगुण बढ़ा हुआ है।
   words: |
     sarva-dvāreṣu | at all the gates | सब द्वारों में
     dehe | in the body | शरीर में
@@ -330,7 +330,7 @@
   en: >-
     Meeting death in rajas, he is born among those attached to action. Likewise, dying in tamas, he is born in the wombs of the deluded.
   hi: >-
-    रजोगुण में मृत्यु पाकर वह कर्म में आसक्त लोगों में जन्म लेता है, और तमोगुण में मरने पर मूढ़ योनियों में जन्म लेता है।
+    रजोगुण में मृत्यु होने पर वह कर्म में आसक्त लोगों में जन्म लेता है, और तमोगुण में मरने पर मूढ़ योनियों में जन्म लेता है।
   words: |
     rajasi | in rajas | रजोगुण में
     pralayam | to death | मृत्यु को
@@ -351,7 +351,7 @@
   en: >-
     The fruit of good action, they say, is sattvic and pure. But the fruit of rajas is pain, and the fruit of tamas is ignorance.
   hi: >-
-    अच्छे कर्म का फल सात्त्विक और निर्मल कहा गया है, परंतु रजोगुण का फल दुख है और तमोगुण का फल अज्ञान।
+    अच्छे कर्म का फल सात्त्विक और निर्मल कहा गया है, परंतु रजोगुण का फल दुःख है और तमोगुण का फल अज्ञान।
   words: |
     karmaṇaḥ | of action | कर्म का
     su-kṛtasya | well done | अच्छे
@@ -362,7 +362,7 @@
     rajasaḥ | of rajas | रजोगुण का
     tu | but | परंतु
     phalam | the fruit | फल
-    duḥkham | pain | दुख
+    duḥkham | pain | दुःख
     ajñānam | ignorance | अज्ञान
     tamasaḥ | of tamas | तमोगुण का
     phalam | the fruit | फल
@@ -445,7 +445,7 @@
   en: >-
     Going beyond these three gunas, from which the body arises, the embodied one is freed from birth, death, old age and sorrow, and attains immortality.
   hi: >-
-    शरीर को उत्पन्न करने वाले इन तीनों गुणों को पार करके देही जन्म, मृत्यु, बुढ़ापे और दुखों से मुक्त होकर अमरता पाता है।
+    शरीर को उत्पन्न करने वाले इन तीनों गुणों को पार करके देही जन्म, मृत्यु, बुढ़ापे और दुःखों से मुक्त होकर अमरता पाता है।
   words: |
     guṇān | gunas | गुणों को
     etān | these | इन
@@ -453,7 +453,7 @@
     trīn | three | तीनों
     dehī | the embodied one | देही
     deha-samudbhavān | from which the body arises | शरीर को उत्पन्न करने वाले
-    janma-mṛtyu-jarā-duḥkhaiḥ | from birth, death, old age and sorrow | जन्म, मृत्यु, बुढ़ापे और दुखों से
+    janma-mṛtyu-jarā-duḥkhaiḥ | from birth, death, old age and sorrow | जन्म, मृत्यु, बुढ़ापे और दुःखों से
     vimuktaḥ | freed | मुक्त होकर
     amṛtam | immortality | अमरता को
     aśnute | attains | पाता है
@@ -464,7 +464,7 @@
     - कैर्लिङ्गैस्त्रीन्गुणानेतानतीतो भवति प्रभो
     - किमाचारः कथं चैतांस्त्रीन्गुणानतिवर्तते
   en: >-
-    By what marks is one known who has gone beyond these three gunas, master? How does he behave, and how does he pass beyond these three gunas?
+    Master, what marks show that someone has gone beyond these three gunas? How does he behave, and how does he pass beyond these three gunas?
   hi: >-
     हे प्रभो, जो इन तीनों गुणों को पार कर चुका है, वह किन लक्षणों से युक्त होता है? उसका आचरण कैसा होता है, और वह इन तीनों गुणों को कैसे पार करता है?
   words: |
@@ -474,7 +474,7 @@
     guṇān | gunas | गुणों को
     etān | these | इन
     atītaḥ | one who has gone beyond | पार कर चुका मनुष्य
-    bhavati | is | युक्त होता है
+    bhavati | is | होता है
     prabho | O master | हे प्रभो
     kim-ācāraḥ | of what conduct | कैसे आचरण वाला
     katham | how | कैसे
@@ -492,7 +492,7 @@
   en: >-
     He does not hate light, activity or even delusion when they are present, son of Pandu, nor long for them when they have ceased.
   hi: >-
-    हे पांडुपुत्र, वह प्रकाश, प्रवृत्ति और मोह के भी आने पर उनसे द्वेष नहीं करता, और उनके चले जाने पर उनकी इच्छा नहीं करता।
+    हे पांडुपुत्र, जब प्रकाश, प्रवृत्ति या मोह भी आते हैं, तब वह उनसे द्वेष नहीं करता, और जब वे चले जाते हैं, तब उनकी इच्छा नहीं करता।
   words: |
     prakāśam | light | प्रकाश को
     ca | and | और
@@ -542,9 +542,9 @@
   en: >-
     He is the same in pain and pleasure, and rests in the Self. A clod, a stone and gold are alike to him. He is steady, the same towards the pleasant and the unpleasant, the same whether he is blamed or praised.
   hi: >-
-    वह दुख और सुख में सम है, अपने स्वरूप में स्थित है, और मिट्टी के ढेले, पत्थर तथा सोने को समान समझता है। वह धीर है, प्रिय और अप्रिय में तथा अपनी निंदा और प्रशंसा में एक-सा रहता है।
+    वह दुःख और सुख में सम है, अपने स्वरूप में स्थित है, और मिट्टी के ढेले, पत्थर तथा सोने को समान समझता है। वह धीर है, प्रिय और अप्रिय में तथा अपनी निंदा और प्रशंसा में एक-सा रहता है।
   words: |
-    sama-duḥkha-sukhaḥ | the same in pain and pleasure | दुख और सुख में सम
+    sama-duḥkha-sukhaḥ | the same in pain and pleasure | दुःख और सुख में सम
     sva-sthaḥ | resting in the Self | अपने स्वरूप में स्थित
     sama-loṣṭa-aśma-kāñcanaḥ | regarding clod, stone and gold alike | ढेले, पत्थर और सोने में समभाव वाला
     tulya-priya-apriyaḥ | the same towards pleasant and unpleasant | प्रिय और अप्रिय में एक-सा
@@ -557,15 +557,15 @@
     - मानापमानयोस्तुल्यस्तुल्यो मित्रारिपक्षयोः
     - सर्वारम्भपरित्यागी गुणातीतः स उच्यते
   en: >-
-    The same in honour and dishonour, the same towards the side of friend and of foe, relinquishing all undertakings: he is said to have gone beyond the gunas.
+    The same in honour and dishonour, the same towards the friendly side and the hostile, relinquishing all undertakings: he is said to have gone beyond the gunas.
   hi: >-
-    जो मान और अपमान में समान है, मित्र और शत्रु के पक्ष में समान है और सब आरंभों का त्याग करने वाला है, वह गुणातीत कहलाता है।
+    जो मान और अपमान में समान है, मित्र और शत्रु दोनों पक्षों के प्रति समान है और सब कार्यों का आरंभ त्याग चुका है, वह गुणातीत कहलाता है।
   words: |
     māna-apamānayoḥ | in honour and dishonour | मान और अपमान में
     tulyaḥ | the same | समान
     tulyaḥ | the same | समान
-    mitra-ari-pakṣayoḥ | towards friend’s and foe’s sides | मित्र और शत्रु के पक्ष में
-    sarva-ārambha-parityāgī | relinquishing all undertakings | सब आरंभों का त्यागी
+    mitra-ari-pakṣayoḥ | towards friend’s and foe’s sides | मित्र और शत्रु पक्षों के प्रति
+    sarva-ārambha-parityāgī | relinquishing all undertakings | सब कार्यों के आरंभ का त्यागी
     guṇa-atītaḥ | gone beyond the gunas | गुणातीत
     saḥ | he | वह
     ucyate | is said to be | कहलाता है
