@@ -6,7 +6,7 @@
   en: >-
     They tell of an imperishable ashvattha tree with its roots above and its branches below, whose leaves are the Vedic hymns. Whoever knows it knows the Vedas.
   hi: >-
-    ऊपर जड़ और नीचे शाखाओं वाले अश्वत्थ वृक्ष को अविनाशी कहते हैं, जिसके पत्ते वेदों के छंद हैं। जो उसे जानता है, वह वेदों का ज्ञाता है।
+    एक अविनाशी अश्वत्थ वृक्ष बताया जाता है, जिसकी जड़ ऊपर है, शाखाएँ नीचे हैं और वेदों के छंद जिसके पत्ते हैं। जो उसे जानता है, वह वेदों का ज्ञाता है।
   words: |
     ūrdhva-mūlam | with roots above | ऊपर जड़ वाले
     adhaḥ-śākham | with branches below | नीचे शाखाओं वाले
@@ -53,9 +53,9 @@
     - न रूपमस्येह तथोपलभ्यते नान्तो न चादिर्न च सम्प्रतिष्ठा
     - अश्वत्थमेनं सुविरूढमूलमसङ्गशस्त्रेण दृढेन छित्त्वा
   en: >-
-    Its form is not perceived as such here, nor its end, its beginning or its foundation. Having cut down this deeply rooted ashvattha with the strong axe of non-attachment,
+    Here no one can make out its form as it is, nor where it ends, where it begins or what it stands on. This deep-rooted ashvattha must first be cut down with the firm blade of non-attachment.
   hi: >-
-    यहाँ इसका वैसा रूप दिखाई नहीं देता, न इसका अंत, न आदि और न आधार। गहरी जमी जड़ों वाले इस अश्वत्थ को अनासक्ति के दृढ़ शस्त्र से काटकर,
+    यहाँ न इसका वैसा रूप दिखाई देता है, न अंत, न आदि और न आधार। गहरी जमी जड़ों वाले इस अश्वत्थ को पहले अनासक्ति के दृढ़ शस्त्र से काटना चाहिए।
   words: |
     na | not | नहीं
     rūpam | form | रूप
@@ -74,8 +74,8 @@
     aśvattham | ashvattha tree | अश्वत्थ को
     enam | this | इस
     su-virūḍha-mūlam | deeply rooted | गहरी जमी जड़ों वाले
-    asaṅga-śastreṇa | with the axe of non-attachment | अनासक्ति के शस्त्र से
-    dṛḍhena | strong | दृढ़
+    asaṅga-śastreṇa | with the blade of non-attachment | अनासक्ति के शस्त्र से
+    dṛḍhena | firm | दृढ़
     chittvā | having cut down | काटकर
 
 - verse: 4
@@ -84,9 +84,9 @@
     - ततः पदं तत्परिमार्गितव्यं यस्मिन्गता न निवर्तन्ति भूयः
     - तमेव चाद्यं पुरुषं प्रपद्ये यतः प्रवृत्तिः प्रसृता पुराणी
   en: >-
-    Then one should seek that place from which those who have reached it never return: “I take refuge in that first Person alone, from whom the ancient stream of activity has flowed.”
+    Then one should seek that place from which those who have reached it never return, thinking, “I take refuge in that first Person alone, from whom the ancient stream of activity has flowed.”
   hi: >-
-    उसके बाद उस पद को खोजना चाहिए, जहाँ पहुँचे हुए लोग फिर नहीं लौटते: “मैं उसी आदि पुरुष की शरण लेता हूँ, जिससे यह पुरातन प्रवृत्ति फैली है।”
+    उसके बाद उस पद को खोजना चाहिए, जहाँ पहुँचे हुए लोग फिर नहीं लौटते, इस भाव से कि “मैं उसी आदि पुरुष की शरण लेता हूँ, जिससे पुरातन प्रवृत्ति फैली है।”
   words: |
     tataḥ | then | उसके बाद
     padam | place | पद
@@ -114,19 +114,19 @@
     - निर्मानमोहा जितसङ्गदोषा अध्यात्मनित्या विनिवृत्तकामाः
     - द्वन्द्वैर्विमुक्ताः सुखदुःखसंज्ञैर्गच्छन्त्यमूढाः पदमव्ययं तत्
   en: >-
-    Free of pride and delusion, having overcome the fault of attachment, always dwelling on the Self, their desires stilled, released from the opposites called pleasure and pain, the undeluded reach that imperishable place.
+    The undeluded reach that imperishable place. They have no pride or delusion, have overcome the fault of attachment and always dwell on the inner Self. Their desires are stilled, and they are released from the opposites called pleasure and pain.
   hi: >-
-    जो मान और मोह से रहित हैं, आसक्ति के दोष को जीत चुके हैं, सदा अध्यात्म में स्थित हैं, जिनकी कामनाएँ शांत हो गई हैं और जो सुख-दुःख नामक द्वंद्वों से मुक्त हैं, वे ज्ञानी उस अविनाशी पद को पाते हैं।
+    जो मान और मोह से रहित हैं, आसक्ति के दोष को जीत चुके हैं, सदा अध्यात्म में स्थित हैं, जिनकी कामनाएँ शांत हो गई हैं और जो सुख-दुःख नामक द्वंद्वों से मुक्त हैं, वे भ्रमरहित लोग उस अविनाशी पद को पाते हैं।
   words: |
     nirmāna-mohāḥ | free of pride and delusion | मान और मोह से रहित
     jita-saṅga-doṣāḥ | having overcome attachment’s fault | आसक्ति का दोष जीते हुए
-    adhyātma-nityāḥ | always dwelling on the Self | सदा अध्यात्म में स्थित
+    adhyātma-nityāḥ | always dwelling on the inner Self | सदा अध्यात्म में स्थित
     vinivṛtta-kāmāḥ | with desires stilled | शांत हुई कामनाओं वाले
     dvandvaiḥ | from the opposites | द्वंद्वों से
     vimuktāḥ | released | मुक्त
     sukha-duḥkha-saṃjñaiḥ | called pleasure and pain | सुख-दुःख नामक
     gacchanti | reach | पाते हैं
-    amūḍhāḥ | the undeluded | मोहरहित ज्ञानी
+    amūḍhāḥ | the undeluded | भ्रमरहित लोग
     padam | place | पद को
     avyayam | imperishable | अविनाशी
     tat | that | उस
@@ -164,7 +164,7 @@
     - ममैवांशो जीवलोके जीवभूतः सनातनः
     - मनःषष्ठानीन्द्रियाणि प्रकृतिस्थानि कर्षति
   en: >-
-    An eternal portion of my own self becomes a living soul in the world of the living. It draws to itself the senses, with the mind as the sixth, which rest in nature.
+    It is a part of me, an eternal part, that becomes the living soul in the world of the living. It draws in the senses that rest in nature, and the mind as their sixth.
   hi: >-
     मेरा ही सनातन अंश जीवलोक में जीव बनकर प्रकृति में स्थित इंद्रियों को, जिनमें छठा मन है, अपनी ओर खींचता है।
   words: |
@@ -185,9 +185,9 @@
     - शरीरं यदवाप्नोति यच्चाप्युत्क्रामतीश्वरः
     - गृहीत्वैतानि संयाति वायुर्गन्धानिवाशयात्
   en: >-
-    When the lord of the body gains a body, and also when he leaves one, he takes these with him as he goes, as the wind carries scents from their source.
+    When the indwelling lord gains a body, and also when he leaves one, he takes these senses and the mind with him, as the wind carries scents from their source.
   hi: >-
-    देह का स्वामी जब शरीर पाता है और जब उसे छोड़ता है, तब इन्हें साथ लेकर जाता है, जैसे वायु गंधों को उनके स्थान से ले जाती है।
+    देह का स्वामी जब शरीर पाता है और जब उसे छोड़ता है, तब इन इंद्रियों और मन को साथ लेकर जाता है, जैसे वायु गंधों को उनके स्थान से ले जाती है।
   words: |
     śarīram | a body | शरीर को
     yat | when | जब
@@ -196,7 +196,7 @@
     ca | and | और
     api | also | भी
     utkrāmati | leaves | छोड़ता है
-    īśvaraḥ | the lord of the body | देह का स्वामी
+    īśvaraḥ | the indwelling lord | देह का स्वामी
     gṛhītvā | taking | लेकर
     etāni | these (senses and mind) | इन्हें (इंद्रियों और मन को)
     saṃyāti | he goes | जाता है
@@ -211,9 +211,9 @@
     - श्रोत्रं चक्षुः स्पर्शनं च रसनं घ्राणमेव च
     - अधिष्ठाय मनश्चायं विषयानुपसेवते
   en: >-
-    Presiding over hearing, sight, touch, taste and smell, and over the mind as well, he experiences the sense objects.
+    He takes charge of hearing, sight, touch, taste and smell, and of the mind as well, and so experiences the sense objects.
   hi: >-
-    कान, आँख, त्वचा, जीभ, नाक और मन का आश्रय लेकर ही यह विषयों का सेवन करता है।
+    यह कान, आँख, त्वचा, जीभ, नाक और मन का अधिष्ठाता बनकर विषयों का सेवन करता है।
   words: |
     śrotram | hearing | कान का
     cakṣuḥ | sight | आँख का
@@ -223,7 +223,7 @@
     ghrāṇam | smell | नाक का
     eva | indeed | ही
     ca | and | और
-    adhiṣṭhāya | presiding over | आश्रय लेकर
+    adhiṣṭhāya | taking charge of | अधिष्ठाता बनकर
     manaḥ | the mind | मन का
     ca | as well | भी
     ayam | he (the living soul) | यह (जीव)
@@ -236,7 +236,7 @@
     - उत्क्रामन्तं स्थितं वापि भुञ्जानं वा गुणान्वितम्
     - विमूढा नानुपश्यन्ति पश्यन्ति ज्ञानचक्षुषः
   en: >-
-    Whether he is leaving, staying or experiencing, joined with the gunas, the deluded do not see him. Those who have the eye of knowledge see.
+    The deluded do not see him when he leaves the body, when he stays in it, or when, joined with the gunas, he experiences things. Those who have the eye of knowledge see.
   hi: >-
     शरीर छोड़ते हुए, उसमें रहते हुए अथवा गुणों से युक्त होकर भोगते हुए भी उसे मूढ़ लोग नहीं देखते; ज्ञान के नेत्र वाले देखते हैं।
   words: |
@@ -259,7 +259,7 @@
     - यतन्तो योगिनश्चैनं पश्यन्त्यात्मन्यवस्थितम्
     - यतन्तोऽप्यकृतात्मानो नैनं पश्यन्त्यचेतसः
   en: >-
-    Yogis who strive see him dwelling within themselves. But those whose minds are unrefined and who lack sense do not see him, even though they strive.
+    Yogis who strive see him dwelling within themselves. But those whose minds are unrefined and who lack discernment do not see him, even though they strive.
   hi: >-
     प्रयत्न करने वाले योगी इसे अपने भीतर स्थित देखते हैं। पर जिनका मन शुद्ध नहीं हुआ, वे विवेकहीन लोग प्रयत्न करते हुए भी इसे नहीं देखते।
   words: |
@@ -276,7 +276,7 @@
     na | not | नहीं
     enam | him | इसे
     paśyanti | see | देखते हैं
-    acetasaḥ | lacking sense | विवेकहीन
+    acetasaḥ | lacking discernment | विवेकहीन
 
 - verse: 12
   speaker: Krishna
@@ -414,7 +414,7 @@
     - उत्तमः पुरुषस्त्वन्यः परमात्मेत्युदाहृतः
     - यो लोकत्रयमाविश्य बिभर्त्यव्यय ईश्वरः
   en: >-
-    But the highest Person is another, called the Supreme Self: the changeless Lord who enters the three worlds and sustains them.
+    But the highest Person is another, called the supreme Self: the changeless Lord who enters the three worlds and sustains them.
   hi: >-
     परंतु उत्तम पुरुष इनसे अन्य है, जो परमात्मा कहा गया है। वह अविनाशी ईश्वर तीनों लोकों में प्रवेश करके उनका भरण-पोषण करता है।
   words: |
@@ -422,7 +422,7 @@
     puruṣaḥ | Person | पुरुष
     tu | but | परंतु
     anyaḥ | another | अन्य
-    parama-ātmā | the Supreme Self | परमात्मा
+    parama-ātmā | the supreme Self | परमात्मा
     iti | thus | ऐसा
     udāhṛtaḥ | is called | कहा गया है
     yaḥ | who | जो
