@@ -4,9 +4,9 @@
     - अभयं सत्त्वसंशुद्धिर्ज्ञानयोगव्यवस्थितिः
     - दानं दमश्च यज्ञश्च स्वाध्यायस्तप आर्जवम्
   en: >-
-    Fearlessness, purity of heart, steadiness in knowledge and yoga, giving, self-restraint and sacrifice, study of scripture, austerity and uprightness;
+    Fearlessness, purity of heart, steadiness in knowledge and yoga, giving, self-restraint and sacrifice, study of scripture, austerity and uprightness.
   hi: >-
-    निर्भयता, अंतःकरण की शुद्धि, ज्ञान और योग में दृढ़ स्थिति, दान, इंद्रिय-संयम, यज्ञ, स्वाध्याय, तप और सरलता;
+    निर्भयता, अंतःकरण की शुद्धि, ज्ञान और योग में दृढ़ स्थिति, दान, इंद्रिय-संयम, यज्ञ, स्वाध्याय, तप और सरलता।
   words: |
     abhayam | fearlessness | निर्भयता
     sattva-saṃśuddhiḥ | purity of heart | अंतःकरण की शुद्धि
@@ -26,9 +26,9 @@
     - अहिंसा सत्यमक्रोधस्त्यागः शान्तिरपैशुनम्
     - दया भूतेष्वलोलुप्त्वं मार्दवं ह्रीरचापलम्
   en: >-
-    Non-violence, truthfulness, freedom from anger, relinquishment, peace, not speaking ill of others, compassion for beings, freedom from craving, gentleness, modesty and freedom from restlessness;
+    Non-violence, truthfulness, freedom from anger, relinquishment, peace, not speaking ill of others, compassion for beings, freedom from craving, gentleness, modesty and freedom from restlessness.
   hi: >-
-    अहिंसा, सत्य, क्रोध न करना, त्याग, शांति, चुगली न करना, प्राणियों पर दया, लालच न करना, कोमलता, लज्जा और चंचलता का अभाव;
+    अहिंसा, सत्य, क्रोध न करना, त्याग, शांति, चुगली न करना, प्राणियों पर दया, लालच न करना, कोमलता, लज्जा और चंचलता का अभाव।
   words: |
     ahiṃsā | non-violence | अहिंसा
     satyam | truthfulness | सत्य
@@ -176,7 +176,7 @@
     - असत्यमप्रतिष्ठं ते जगदाहुरनीश्वरम्
     - अपरस्परसम्भूतं किमन्यत्कामहैतुकम्
   en: >-
-    They say, “The world has no truth, no foundation and no Lord. It arises from the union of one with another. Desire is its cause; what else could be?”
+    They say, “The world has no truth, no foundation and no Lord. It arises from the union of one with another. Desire is its cause; what else could it be?”
   hi: >-
     वे कहते हैं, “जगत में न कोई सत्य है, न इसका कोई आधार है और न कोई ईश्वर। यह एक-दूसरे के संयोग से उत्पन्न हुआ है। कामना ही इसका कारण है, और क्या?”
   words: |
@@ -199,7 +199,7 @@
   en: >-
     Clinging to this view, these lost souls, small in understanding and cruel in their deeds, rise up as enemies of the world, to destroy it.
   hi: >-
-    इस दृष्टि को पकड़कर अपने को नष्ट कर चुके ये अल्पबुद्धि और क्रूर कर्म करने वाले लोग जगत के शत्रु बनकर उसके विनाश के लिए उठ खड़े होते हैं।
+    इस दृष्टि को अपनाकर ये लोग, जो अपना नाश कर चुके हैं, जिनकी बुद्धि थोड़ी और कर्म क्रूर हैं, जगत के शत्रु बनकर उसके विनाश के लिए उठ खड़े होते हैं।
   words: |
     etām | this | इस
     dṛṣṭim | view | दृष्टि को
@@ -293,7 +293,7 @@
     api | too | भी
     me | mine | मेरा
     bhaviṣyati | will be | हो जाएगा
-    punaḥ | further on | फिर
+    punaḥ | in time | आगे
     dhanam | wealth | धन
 
 - verse: 14
@@ -353,7 +353,7 @@
     - अनेकचित्तविभ्रान्ता मोहजालसमावृताः
     - प्रसक्ताः कामभोगेषु पतन्ति नरकेऽशुचौ
   en: >-
-    Bewildered by many thoughts, wrapped in the net of delusion and addicted to indulging their desires, they fall into a foul hell.
+    Their many thoughts lead them astray, and the net of delusion closes around them. Clinging to the enjoyment of their desires, they fall into a filthy hell.
   hi: >-
     अनेक विचारों में भटके हुए, मोह के जाल से घिरे हुए और कामनाओं के भोग में अत्यंत आसक्त वे अपवित्र नरक में गिरते हैं।
   words: |
@@ -371,7 +371,7 @@
     - आत्मसम्भाविताः स्तब्धा धनमानमदान्विताः
     - यजन्ते नामयज्ञैस्ते दम्भेनाविधिपूर्वकम्
   en: >-
-    Self-important and stubborn, filled with the pride and intoxication of wealth, they offer sacrifices in name only, for show and without regard for the rules.
+    Self-important and stubborn, proud of their wealth and drunk on it, they offer sacrifices in name only, for show and without regard for the rules.
   hi: >-
     अपने को ही बड़ा मानने वाले, अकड़े हुए और धन के मान तथा मद से भरे वे लोग दिखावे के लिए, विधि के बिना, केवल नाम के यज्ञ करते हैं।
   words: |
@@ -390,7 +390,7 @@
     - अहङ्कारं बलं दर्पं कामं क्रोधं च संश्रिताः
     - मामात्मपरदेहेषु प्रद्विषन्तोऽभ्यसूयकाः
   en: >-
-    Given over to ego, force, arrogance, desire and anger, these spiteful people hate me in their own bodies and in the bodies of others.
+    These fault-finders rely on ego, force, arrogance, desire and anger, and they hate me, present in their own bodies and in those of others.
   hi: >-
     अहंकार, बल, घमंड, कामना और क्रोध का आश्रय लेने वाले ये दोषदर्शी लोग अपने और दूसरों के शरीरों में स्थित मुझसे द्वेष करते हैं।
   words: |
@@ -404,7 +404,7 @@
     mām | me | मुझसे
     ātma-para-deheṣu | in their own and others’ bodies | अपने और दूसरों के शरीरों में
     pradviṣantaḥ | hating | द्वेष करते हुए
-    abhyasūyakāḥ | spiteful people | दोष खोजने वाले लोग
+    abhyasūyakāḥ | fault-finders | दोष खोजने वाले लोग
 
 - verse: 19
   speaker: Krishna
@@ -412,7 +412,7 @@
     - तानहं द्विषतः क्रूरान्संसारेषु नराधमान्
     - क्षिपाम्यजस्रमशुभानासुरीष्वेव योनिषु
   en: >-
-    These hateful, cruel and evil people, the lowest of mankind, I cast unceasingly into none but demonic wombs in the rounds of rebirth.
+    These people, full of hate, cruel and evil, are the lowest of mankind. In the rounds of rebirth I cast them unceasingly into none but demonic wombs.
   hi: >-
     उन द्वेष करने वाले, क्रूर और अशुभ नराधमों को मैं संसार के चक्रों में निरंतर आसुरी योनियों में ही डालता हूँ।
   words: |
@@ -435,7 +435,7 @@
     - आसुरीं योनिमापन्ना मूढा जन्मनि जन्मनि
     - मामप्राप्यैव कौन्तेय ततो यान्त्यधमां गतिम्
   en: >-
-    Entering a demonic womb in birth after birth, these deluded ones fail to reach me, O son of Kunti, and from there they sink to the lowest state.
+    Entering a demonic womb in birth after birth, these deluded ones fail to reach me, O son of Kunti, and sink to a state lower still.
   hi: >-
     हे कुंतीपुत्र, जन्म-जन्म में आसुरी योनि को प्राप्त वे मूढ़ मुझे पाए बिना ही उससे भी नीची गति में चले जाते हैं।
   words: |
@@ -449,9 +449,9 @@
     aprāpya | without reaching | पाए बिना
     eva | at all | ही
     kaunteya | O son of Kunti (Arjuna) | हे कुंतीपुत्र (अर्जुन)
-    tataḥ | from there | उससे भी
+    tataḥ | than that | उससे भी
     yānti | go | जाते हैं
-    adhamām | lowest | नीची
+    adhamām | lower | नीची
     gatim | to the state | गति को
 
 - verse: 21
@@ -462,14 +462,14 @@
   en: >-
     This is the threefold gate of hell, which brings one to ruin: desire, anger and greed. Therefore one should give up these three.
   hi: >-
-    कामना, क्रोध और लोभ—यह नरक का तीन प्रकार का द्वार है, जो अपना ही नाश करने वाला है। इसलिए इन तीनों को त्याग देना चाहिए।
+    कामना, क्रोध और लोभ—यह नरक का तीन प्रकार का द्वार है, जो मनुष्य का नाश कर देता है। इसलिए इन तीनों को त्याग देना चाहिए।
   words: |
     tri-vidham | threefold | तीन प्रकार का
     narakasya | of hell | नरक का
     idam | this | यह
     dvāram | gate | द्वार
     nāśanam | the ruin | नाश करने वाला
-    ātmanaḥ | of oneself | अपना
+    ātmanaḥ | of oneself | स्वयं का
     kāmaḥ | desire | कामना
     krodhaḥ | anger | क्रोध
     tathā | and | तथा
@@ -487,7 +487,7 @@
   en: >-
     A person freed from these three gates of darkness, O son of Kunti, does what is truly good for himself, and so reaches the highest goal.
   hi: >-
-    हे कुंतीपुत्र, अंधकार के इन तीन द्वारों से मुक्त हुआ मनुष्य अपने कल्याण का आचरण करता है और उससे परम गति को प्राप्त होता है।
+    हे कुंतीपुत्र, अंधकार के इन तीन द्वारों से मुक्त हुआ मनुष्य वही करता है जिसमें उसका कल्याण है, और इससे परम गति पाता है।
   words: |
     etaiḥ | from these | इन
     vimuktaḥ | freed | मुक्त हुआ
