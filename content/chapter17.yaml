@@ -58,7 +58,7 @@
   en: >-
     Everyone’s faith accords with his inner nature, O Bharata. A person is made of faith: whatever his faith is, that is what he is.
   hi: >-
-    हे भारत, हर एक की श्रद्धा उसके अंतःकरण के अनुरूप होती है। यह मनुष्य श्रद्धा से ही बना है; जिसकी जैसी श्रद्धा है, वह स्वयं वही है।
+    हे भारत, हर एक की श्रद्धा उसके अंतःकरण के अनुरूप होती है। यह मनुष्य श्रद्धा से ही बना है; जिसकी जैसी श्रद्धा है, वह वैसा ही है।
   words: |
     sattva-anurūpā | in accord with inner nature | अंतःकरण के अनुरूप
     sarvasya | of everyone | हर एक की
@@ -103,9 +103,9 @@
     - अशास्त्रविहितं घोरं तप्यन्ते ये तपो जनाः
     - दम्भाहङ्कारसंयुक्ताः कामरागबलान्विताः
   en: >-
-    Those people who practise fierce austerity that scripture does not prescribe, full of hypocrisy and ego, driven by the force of desire and passion,
+    Some people practise fierce austerity that scripture does not prescribe. They are full of hypocrisy and ego, and driven by the force of desire and passion.
   hi: >-
-    जो लोग दंभ और अहंकार से युक्त होकर, कामना और राग के बल से प्रेरित होकर ऐसा घोर तप करते हैं जिसका शास्त्र में विधान नहीं है,
+    कुछ लोग ऐसा घोर तप करते हैं जिसका शास्त्र में विधान नहीं है। वे दंभ और अहंकार से भरे होते हैं और कामना तथा राग के बल से प्रेरित रहते हैं।
   words: |
     aśāstra-vihitam | not prescribed by scripture | शास्त्र के विधान से रहित
     ghoram | fierce | घोर
@@ -114,7 +114,7 @@
     tapaḥ | austerity | तप
     janāḥ | people | लोग
     dambha-ahaṅkāra-saṃyuktāḥ | full of hypocrisy and ego | दंभ और अहंकार से युक्त
-    kāma-rāga-bala-anvitāḥ | driven by desire’s and passion’s force | कामना और राग के बल से प्रेरित
+    kāma-rāga-bala-anvitāḥ | driven by force of desire and passion | कामना और राग के बल से प्रेरित
 
 - verse: 6
   speaker: Krishna
@@ -122,13 +122,13 @@
     - कर्शयन्तः शरीरस्थं भूतग्राममचेतसः
     - मां चैवान्तःशरीरस्थं तान्विद्ध्यासुरनिश्चयान्
   en: >-
-    Who senselessly torment the elements gathered in the body, and me as well, dwelling within the body: know that their resolve is demonic.
+    Senselessly they torment the elements gathered in the body, and me as well, who dwell within the body. Know that their resolve is demonic.
   hi: >-
-    जो अविवेकी शरीर में स्थित भूतों के समूह को और शरीर के भीतर स्थित मुझको भी कष्ट देते हैं, उन्हें तुम आसुरी निश्चय वाले जानो।
+    वे अविवेकी लोग शरीर में स्थित पंचभूतों को और शरीर के भीतर रहने वाले मुझको भी कष्ट देते हैं। उन्हें तुम आसुरी निश्चय वाले जानो।
   words: |
     karśayantaḥ | tormenting | कष्ट देते हुए
     śarīra-stham | present in the body | शरीर में स्थित
-    bhūta-grāmam | the group of elements | भूतों के समूह को
+    bhūta-grāmam | the group of elements | पंचभूतों के समूह को
     acetasaḥ | senseless | अविवेकी
     mām | me | मुझको
     ca | and | और
@@ -229,7 +229,7 @@
   en: >-
     A sacrifice is sattvic when it is offered according to the rules by those who seek no fruit, with the mind settled on the thought, “This simply ought to be offered.”
   hi: >-
-    फल न चाहने वाले लोग “यज्ञ करना कर्तव्य ही है”, इस भाव में मन को स्थिर करके विधि के अनुसार जो यज्ञ करते हैं, वह सात्त्विक है।
+    जिस यज्ञ को फल न चाहने वाले लोग विधि के अनुसार, मन को इस भाव में स्थिर करके करते हैं कि “यज्ञ करना ही चाहिए”, वह सात्त्विक है।
   words: |
     aphala-ākāṅkṣibhiḥ | by those seeking no fruit | फल न चाहने वालों द्वारा
     yajñaḥ | sacrifice | यज्ञ
@@ -250,9 +250,9 @@
     - अभिसन्धाय तु फलं दम्भार्थमपि चैव यत्
     - इज्यते भरतश्रेष्ठ तं यज्ञं विद्धि राजसम्
   en: >-
-    But when a sacrifice is offered with an eye to its fruit, or for the sake of show, know it to be rajasic, O best of the Bharatas.
+    But when a sacrifice is offered with an eye to its fruit, and also for the sake of show, know it to be rajasic, O best of the Bharatas.
   hi: >-
-    परंतु हे भरतश्रेष्ठ, जो यज्ञ फल को लक्ष्य बनाकर या दिखावे के लिए किया जाता है, उसे तुम राजस जानो।
+    परंतु हे भरतश्रेष्ठ, जो यज्ञ फल को लक्ष्य बनाकर और दिखावे के लिए भी किया जाता है, उसे तुम राजस जानो।
   words: |
     abhisandhāya | aiming at | लक्ष्य बनाकर
     tu | but | परंतु
@@ -406,9 +406,9 @@
   en: >-
     Austerity practised out of a foolish notion, by torturing oneself or in order to ruin another, is declared to be tamasic.
   hi: >-
-    जो तप मूढ़तापूर्ण हठ से, अपने को पीड़ा देकर या दूसरे का विनाश करने के लिए किया जाता है, वह तामस कहा गया है।
+    जो तप किसी मूर्खतापूर्ण धारणा के कारण, अपने को पीड़ा देकर या दूसरे का विनाश करने के लिए किया जाता है, वह तामस कहा गया है।
   words: |
-    mūḍha-grāheṇa | out of a foolish notion | मूढ़तापूर्ण हठ से
+    mūḍha-grāheṇa | out of a foolish notion | मूर्खतापूर्ण धारणा के कारण
     ātmanaḥ | of oneself | अपनी
     yat | which | जो
     pīḍayā | with torture | पीड़ा के साथ
@@ -427,7 +427,7 @@
     - दातव्यमिति यद्दानं दीयतेऽनुपकारिणे
     - देशे काले च पात्रे च तद्दानं सात्त्विकं स्मृतम्
   en: >-
-    A gift given with the thought, “It is right to give,” to one who does no favour in return, in the right place, at the right time and to a worthy person, is held to be sattvic.
+    A gift is held to be sattvic when it is given with the thought, “It is right to give,” at the right place and time, to a worthy person who does no favour in return.
   hi: >-
     “देना कर्तव्य है”, इस भाव से जो दान उचित स्थान और समय पर ऐसे सुपात्र को दिया जाता है जो बदले में उपकार नहीं करता, वह दान सात्त्विक माना गया है।
   words: |
@@ -527,7 +527,7 @@
     - तस्मादोमित्युदाहृत्य यज्ञदानतपःक्रियाः
     - प्रवर्तन्ते विधानोक्ताः सततं ब्रह्मवादिनाम्
   en: >-
-    Therefore, among those who teach of Brahman, the acts of sacrifice, giving and austerity laid down in the rules always begin with the utterance of “Om”.
+    Therefore, among those who teach about Brahman, the acts of sacrifice, giving and austerity laid down in the rules always begin with the utterance of “Om”.
   hi: >-
     इसलिए ब्रह्मवादियों की यज्ञ, दान और तप की शास्त्रोक्त क्रियाएँ सदा “ॐ” का उच्चारण करके आरंभ होती हैं।
   words: |
@@ -539,7 +539,7 @@
     pravartante | begin | आरंभ होती हैं
     vidhāna-uktāḥ | laid down in the rules | शास्त्र के विधान में कही
     satatam | always | सदा
-    brahma-vādinām | of those who teach Brahman | ब्रह्म का कथन करने वालों की
+    brahma-vādinām | of those teaching about Brahman | ब्रह्म का उपदेश करने वालों की
 
 - verse: 25
   speaker: Krishna
@@ -570,9 +570,9 @@
   en: >-
     “Sat” is used in the sense of what is real and of what is good. The word “Sat” is likewise applied to a praiseworthy action, O Partha.
   hi: >-
-    “सत्” का प्रयोग सत्ता के अर्थ में और अच्छाई के अर्थ में होता है। हे पार्थ, इसी प्रकार प्रशंसनीय कर्म के लिए भी “सत्” शब्द आता है।
+    “सत्” का प्रयोग वास्तविकता के अर्थ में और अच्छाई के अर्थ में होता है। हे पार्थ, इसी प्रकार प्रशंसनीय कर्म के लिए भी “सत्” शब्द आता है।
   words: |
-    sat-bhāve | in the sense of reality | सत्ता के अर्थ में
+    sat-bhāve | in the sense of reality | वास्तविकता के अर्थ में
     sādhu-bhāve | in the sense of goodness | अच्छाई के अर्थ में
     ca | and | और
     sat | Sat | सत्
@@ -592,7 +592,7 @@
     - यज्ञे तपसि दाने च स्थितिः सदिति चोच्यते
     - कर्म चैव तदर्थीयं सदित्येवाभिधीयते
   en: >-
-    Steadfastness in sacrifice, austerity and giving is also called “Sat”, and action done for that purpose is likewise named “Sat”.
+    To be steadfast in sacrifice, austerity and giving is called “Sat” too, and any action done for that purpose bears the same name, “Sat”.
   hi: >-
     यज्ञ, तप और दान में दृढ़ स्थिति भी “सत्” कहलाती है, और उस प्रयोजन से किया गया कर्म भी “सत्” ही कहा जाता है।
   words: |
@@ -620,9 +620,9 @@
     - अश्रद्धया हुतं दत्तं तपस्तप्तं कृतं च यत्
     - असदित्युच्यते पार्थ न च तत्प्रेत्य नो इह
   en: >-
-    Whatever is offered or given, whatever austerity is practised and whatever is done without faith is called “Asat”, unreal, O Partha. It counts for nothing after death, and nothing here.
+    Without faith, whatever is offered, whatever is given, whatever austerity is practised and whatever is done is called “Asat”, unreal, O Partha. It counts for nothing after death, and nothing here.
   hi: >-
-    हे पार्थ, बिना श्रद्धा के किया गया हवन, दिया गया दान, तपा गया तप और जो कुछ भी किया जाए, वह “असत्” कहलाता है। वह न मरने के बाद काम आता है, न इस लोक में।
+    हे पार्थ, बिना श्रद्धा के जो भी हवन, दान, तप या कोई और कर्म किया जाए, वह “असत्” कहलाता है। वह न मरने के बाद काम आता है, न इस लोक में।
   words: |
     aśraddhayā | without faith | बिना श्रद्धा के
     hutam | offered | हवन किया हुआ
