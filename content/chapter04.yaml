@@ -4,7 +4,7 @@
     - इमं विवस्वते योगं प्रोक्तवानहमव्ययम्
     - विवस्वान्मनवे प्राह मनुरिक्ष्वाकवेऽब्रवीत्
   en: >-
-    I taught this imperishable yoga to Vivasvan. Vivasvan told it to Manu, and Manu spoke it to Ikshvaku.
+    I taught this imperishable yoga to Vivasvan. Vivasvan told it to Manu, and Manu related it to Ikshvaku.
   hi: >-
     यह अविनाशी योग मैंने विवस्वान को सिखाया था। विवस्वान ने इसे मनु से कहा और मनु ने इक्ष्वाकु को बताया।
   words: |
@@ -156,7 +156,7 @@
   en: >-
     For whenever dharma declines, Bharata, and adharma rises up, then I bring myself forth.
   hi: >-
-    हे भारत, जब-जब धर्म क्षीण होता है और अधर्म बढ़ता है, तब मैं स्वयं को प्रकट करता हूँ।
+    हे भारत, जब-जब धर्म क्षीण होता है और अधर्म बढ़ता है, तब-तब मैं स्वयं को प्रकट करता हूँ।
   words: |
     yadā | when | जब
     yadā | whenever | जब भी
@@ -178,7 +178,7 @@
     - परित्राणाय साधूनां विनाशाय च दुष्कृताम्
     - धर्मसंस्थापनार्थाय सम्भवामि युगे युगे
   en: >-
-    To protect the good, to destroy those who do evil, and to set dharma on a firm footing, I come into being in age after age.
+    To protect the good, to destroy those who do evil, and to set dharma on a firm footing, I come into being age after age.
   hi: >-
     सज्जनों की रक्षा के लिए, दुष्कर्म करने वालों के विनाश के लिए और धर्म की स्थापना के लिए मैं युग-युग में प्रकट होता हूँ।
   words: |
@@ -200,7 +200,7 @@
   en: >-
     My birth and my action are divine. Whoever truly knows them in this way is not born again on leaving the body. He comes to me, Arjuna.
   hi: >-
-    हे अर्जुन, मेरा जन्म और कर्म दिव्य है। जो इसे इस प्रकार यथार्थ रूप से जानता है, वह देह छोड़कर फिर जन्म नहीं पाता, मुझे पाता है।
+    हे अर्जुन, मेरे जन्म और कर्म दिव्य हैं। जो इन्हें इस प्रकार यथार्थ रूप से जानता है, वह देह छोड़कर फिर जन्म नहीं पाता, मुझे पाता है।
   words: |
     janma | birth | जन्म
     karma | action | कर्म
@@ -247,7 +247,7 @@
     - ये यथा मां प्रपद्यन्ते तांस्तथैव भजाम्यहम्
     - मम वर्त्मानुवर्तन्ते मनुष्याः पार्थ सर्वशः
   en: >-
-    However people turn to me, in just that way I receive them. In every way, Partha, it is my path that people follow.
+    In whatever way people turn to me, in that same way I receive them. In all their ways, Partha, it is my path that people follow.
   hi: >-
     जो जिस प्रकार मेरी शरण में आते हैं, मैं उन्हें उसी प्रकार अपनाता हूँ। हे पार्थ, मनुष्य सब प्रकार से मेरे ही मार्ग पर चलते हैं।
   words: |
@@ -310,7 +310,7 @@
     api | though | होने पर भी
     mām | me | मुझे
     viddhi | know | जानो
-    akartāram | as not the doer | अकर्ता
+    akartāram | as the non-doer | अकर्ता
     avyayam | changeless | अविनाशी
 
 - verse: 14
@@ -449,14 +449,14 @@
     - यस्य सर्वे समारम्भाः कामसङ्कल्पवर्जिताः
     - ज्ञानाग्निदग्धकर्माणं तमाहुः पण्डितं बुधाः
   en: >-
-    When all that a person undertakes is free from desire and scheming, and his actions are burnt up in the fire of knowledge, the wise call him learned.
+    When all that a person undertakes is free from desire and selfish purpose, and his actions are burnt up in the fire of knowledge, the wise call him learned.
   hi: >-
     जिसके सभी कार्य कामना और संकल्प से रहित हैं, और जिसके कर्म ज्ञान की अग्नि में जल चुके हैं, उसे ज्ञानीजन पंडित कहते हैं।
   words: |
     yasya | whose | जिसके
     sarve | all | सभी
     samārambhāḥ | undertakings | कार्य
-    kāma-saṅkalpa-varjitāḥ | free from desire and scheming | कामना और संकल्प से रहित
+    kāma-saṅkalpa-varjitāḥ | free from desire and selfish purpose | कामना और संकल्प से रहित
     jñāna-agni-dagdha-karmāṇam | with actions burnt in knowledge’s fire | ज्ञान की अग्नि में जले कर्मों वाले
     tam | him | उसको
     āhuḥ | call | कहते हैं
@@ -569,7 +569,7 @@
     eva | alone | ही
     tena | by him | उसके द्वारा
     gantavyam | is to be reached | पाने योग्य है
-    brahma-karma-samādhinā | absorbed in action that is Brahman | ब्रह्मरूपी कर्म में लीन द्वारा
+    brahma-karma-samādhinā | absorbed in action that is Brahman | ब्रह्मरूपी कर्म में लीन मनुष्य द्वारा
 
 - verse: 25
   speaker: Krishna
@@ -751,7 +751,7 @@
   en: >-
     The sacrifice of knowledge is better than a sacrifice of material things, scorcher of foes. All action, without exception, finds its completion in knowledge, Partha.
   hi: >-
-    हे परंतप, द्रव्य से होने वाले यज्ञ से ज्ञानयज्ञ श्रेष्ठ है। हे पार्थ, सारा कर्म पूरी तरह ज्ञान में ही पूर्णता पाता है।
+    हे परंतप, द्रव्य से होने वाले यज्ञ की अपेक्षा ज्ञानयज्ञ श्रेष्ठ है। हे पार्थ, सारे के सारे कर्म ज्ञान में पूर्णता पाते हैं।
   words: |
     śreyān | is better | श्रेष्ठ है
     dravya-mayāt | made of material things | द्रव्य से होने वाले
@@ -771,14 +771,14 @@
     - तद्विद्धि प्रणिपातेन परिप्रश्नेन सेवया
     - उपदेक्ष्यन्ति ते ज्ञानं ज्ञानिनस्तत्त्वदर्शिनः
   en: >-
-    Learn it by bowing in humility, by asking questions, and by service. The wise, who have seen the truth, will teach you knowledge.
+    Learn that knowledge by bowing in humility, by asking questions, and by service. The wise, who have seen the truth, will teach it to you.
   hi: >-
-    उसे तुम विनम्र प्रणाम से, भली भाँति प्रश्न पूछने से और सेवा से जानो। तत्त्व को देखने वाले ज्ञानी तुम्हें ज्ञान का उपदेश देंगे।
+    उस ज्ञान को तुम विनम्र प्रणाम करके, भली-भाँति प्रश्न पूछकर और सेवा करके जानो। तत्त्व को देखने वाले ज्ञानी तुम्हें उसका उपदेश देंगे।
   words: |
     tat | that | उसे
     viddhi | learn | जानो
     praṇipātena | by bowing in humility | विनम्र प्रणाम से
-    paripraśnena | by thorough questioning | भली भाँति प्रश्न पूछने से
+    paripraśnena | by thorough questioning | भली-भाँति प्रश्न पूछने से
     sevayā | by service | सेवा से
     upadekṣyanti | will teach | उपदेश देंगे
     te | to you | तुम्हें
@@ -806,7 +806,7 @@
     pāṇḍava | O Pandava (Arjuna) | हे पांडव (अर्जुन)
     yena | through which | जिससे
     bhūtāni | beings | प्राणियों को
-    aśeṣeṇa | without exception | समस्त रूप से
+    aśeṣeṇa | without exception | बिना किसी को छोड़े
     drakṣyasi | you will see | तुम देखोगे
     ātmani | in the Self | आत्मा में
     atho | and then | और फिर
@@ -887,7 +887,7 @@
     - श्रद्धावाँल्लभते ज्ञानं तत्परः संयतेन्द्रियः
     - ज्ञानं लब्ध्वा परां शान्तिमचिरेणाधिगच्छति
   en: >-
-    One who has faith, who is intent on knowledge and has restrained the senses, gains it. Having gained knowledge, he soon reaches the highest peace.
+    Knowledge is gained by one who has faith, who is intent on it and has restrained the senses. Having gained knowledge, he soon reaches the highest peace.
   hi: >-
     जो श्रद्धावान है, तत्पर है और जिसकी इंद्रियाँ वश में हैं, वह ज्ञान पाता है। ज्ञान पाकर वह शीघ्र ही परम शांति प्राप्त कर लेता है।
   words: |
@@ -941,7 +941,7 @@
   words: |
     yoga-saṃnyasta-karmāṇam | one who renounced actions through yoga | योग से कर्म त्यागने वाले को
     jñāna-sañchinna-saṃśayam | whose doubts knowledge has cut away | ज्ञान से कटे संशय वाले को
-    ātmavantam | one master of himself | आत्मसंयमी को
+    ātmavantam | who is master of himself | आत्मसंयमी को
     na | not | नहीं
     karmāṇi | actions | कर्म
     nibadhnanti | bind | बाँधते
