@@ -25,7 +25,7 @@
     - काम्यानां कर्मणां न्यासं संन्यासं कवयो विदुः
     - सर्वकर्मफलत्यागं प्राहुस्त्यागं विचक्षणाः
   en: >-
-    The learned understand renunciation to be the laying aside of actions prompted by desire. The discerning call the giving up of the fruit of all actions relinquishment.
+    The learned understand renunciation to be the laying aside of actions prompted by desire. The discerning say that relinquishment is giving up the fruit of all actions.
   hi: >-
     विद्वान लोग कामना से किए जाने वाले कर्मों को छोड़ देने को संन्यास समझते हैं। विवेकी लोग सब कर्मों का फल छोड़ देने को त्याग कहते हैं।
   words: |
@@ -72,7 +72,7 @@
   en: >-
     Hear my conclusion on this matter of relinquishment, O best of the Bharatas. For relinquishment, O tiger among men, is declared to be of three kinds.
   hi: >-
-    हे भरतश्रेष्ठ, उस त्याग के विषय में मेरा निश्चय सुनो। हे पुरुषसिंह, त्याग तीन प्रकार का कहा गया है।
+    हे भरतश्रेष्ठ, उस त्याग के विषय में मेरा निश्चय सुनो। हे पुरुषव्याघ्र, त्याग तीन प्रकार का कहा गया है।
   words: |
     niścayam | conclusion | निश्चय को
     śṛṇu | hear | सुनो
@@ -116,7 +116,7 @@
     - एतान्यपि तु कर्माणि सङ्गं त्यक्त्वा फलानि च
     - कर्तव्यानीति मे पार्थ निश्चितं मतमुत्तमम्
   en: >-
-    But even these actions should be done having given up attachment and their fruits. This, O Partha, is my settled and highest view.
+    But even these actions should be done without attachment, and with their fruits given up. This, O Partha, is my settled and highest view.
   hi: >-
     परंतु हे पार्थ, ये कर्म भी आसक्ति और फलों को त्यागकर करने चाहिए। यह मेरा निश्चित और उत्तम मत है।
   words: |
@@ -190,7 +190,7 @@
     - कार्यमित्येव यत्कर्म नियतं क्रियतेऽर्जुन
     - सङ्गं त्यक्त्वा फलं चैव स त्यागः सात्त्विको मतः
   en: >-
-    When prescribed action is done simply because it ought to be done, O Arjuna, giving up attachment and the fruit as well, that relinquishment is held to be sattvic.
+    When one performs prescribed action simply because it ought to be done, O Arjuna, giving up attachment and the fruit as well, that relinquishment is held to be sattvic.
   hi: >-
     हे अर्जुन, जो नियत कर्म केवल कर्तव्य समझकर, आसक्ति और फल को भी छोड़कर किया जाता है, वही सात्त्विक त्याग माना गया है।
   words: |
@@ -240,12 +240,12 @@
     - न हि देहभृता शक्यं त्यक्तुं कर्माण्यशेषतः
     - यस्तु कर्मफलत्यागी स त्यागीत्यभिधीयते
   en: >-
-    For no one who has a body can give up actions entirely. But whoever gives up the fruit of action is called one who relinquishes.
+    Indeed, no one who has a body can give up actions entirely. But whoever gives up the fruit of action is called one who relinquishes.
   hi: >-
-    क्योंकि देहधारी के लिए कर्मों को पूरी तरह छोड़ देना संभव नहीं है। परंतु जो कर्म के फल को छोड़ देता है, वही त्यागी कहलाता है।
+    निश्चय ही देहधारी के लिए कर्मों को पूरी तरह छोड़ देना संभव नहीं है। परंतु जो कर्म के फल को छोड़ देता है, वही त्यागी कहलाता है।
   words: |
     na | not | नहीं
-    hi | for | क्योंकि
+    hi | indeed | निश्चय ही
     deha-bhṛtā | for one with a body | देहधारी के द्वारा
     śakyam | it is possible | संभव है
     tyaktum | to give up | छोड़ना
@@ -312,9 +312,9 @@
     - अधिष्ठानं तथा कर्ता करणं च पृथग्विधम्
     - विविधाश्च पृथक्चेष्टा दैवं चैवात्र पञ्चमम्
   en: >-
-    They are the seat of action, the doer, the instruments of different kinds, the many separate efforts, and destiny as the fifth among them.
+    The causes are the seat of action, the doer, the instruments of different kinds, the many separate efforts and, fifth among them, destiny.
   hi: >-
-    कर्म का आधार, कर्ता, भिन्न-भिन्न प्रकार के साधन, अनेक प्रकार की अलग-अलग चेष्टाएँ, और इनमें पाँचवाँ कारण दैव है।
+    ये कारण हैं—कर्म का आधार, कर्ता, भिन्न-भिन्न प्रकार के साधन, अनेक प्रकार की अलग-अलग चेष्टाएँ और इनमें पाँचवाँ, दैव।
   words: |
     adhiṣṭhānam | the seat of action | कर्म का आधार
     tathā | and also | तथा
@@ -417,7 +417,7 @@
   en: >-
     Knowledge, the thing to be known and the knower are the threefold impulse to action. The instrument, the act and the doer are the three things that make up action.
   hi: >-
-    ज्ञान, ज्ञेय और ज्ञाता—यह तीन प्रकार की कर्म की प्रेरणा है। साधन, कर्म और कर्ता—इन तीन के मेल से कर्म बनता है।
+    ज्ञान, ज्ञेय और ज्ञाता—इन तीन से कर्म की प्रेरणा होती है। साधन, कर्म और कर्ता—इन तीन के मेल से कर्म बनता है।
   words: |
     jñānam | knowledge | ज्ञान
     jñeyam | the thing to be known | जानने योग्य वस्तु
@@ -622,7 +622,7 @@
   en: >-
     A doer who is passionate, eager for the fruit of action, greedy, violent by nature, impure and swayed by joy and grief is declared to be rajasic.
   hi: >-
-    जो कर्ता रागी, कर्मफल चाहने वाला, लोभी, हिंसक स्वभाव का, अपवित्र और हर्ष-शोक से घिरा रहता है, वह राजस कहा गया है।
+    जो कर्ता रागी, कर्मफल चाहने वाला, लोभी, हिंसक स्वभाव का और अपवित्र है तथा हर्ष-शोक से घिरा रहता है, वह राजस कहा गया है।
   words: |
     rāgī | passionate | राग से भरा
     karma-phala-prepsuḥ | eager for action’s fruit | कर्मफल चाहने वाला
@@ -714,7 +714,7 @@
   en: >-
     The understanding by which one misjudges dharma and adharma, and what should and should not be done, is rajasic, O Partha.
   hi: >-
-    हे पार्थ, जिस बुद्धि से मनुष्य धर्म और अधर्म को तथा कर्तव्य और अकर्तव्य को भी ठीक-ठीक नहीं जानता, वह राजस है।
+    हे पार्थ, जिस बुद्धि से मनुष्य धर्म और अधर्म को तथा कर्तव्य और अकर्तव्य को भी ठीक-ठीक नहीं जानता, वह बुद्धि राजस है।
   words: |
     yayā | by which | जिससे
     dharmam | dharma | धर्म को
@@ -833,9 +833,9 @@
     - सुखं त्विदानीं त्रिविधं शृणु मे भरतर्षभ
     - अभ्यासाद्रमते यत्र दुःखान्तं च निगच्छति
   en: >-
-    And now hear from me, O best of the Bharatas, of the three kinds of happiness. That in which one comes to delight through practice, and reaches the end of sorrow,
+    And now hear from me, O best of the Bharatas, of the three kinds of happiness. There is a happiness in which one comes to delight through practice, and reaches the end of sorrow.
   hi: >-
-    हे भरतश्रेष्ठ, अब तीन प्रकार के सुख के विषय में मुझसे सुनो। जिस सुख में मनुष्य अभ्यास से रमने लगता है और दुःख के अंत तक पहुँच जाता है,
+    हे भरतश्रेष्ठ, अब तीन प्रकार के सुख के विषय में मुझसे सुनो। एक सुख वह है जिसमें मनुष्य अभ्यास से रमने लगता है और दुःख के अंत तक पहुँच जाता है।
   words: |
     sukham | happiness | सुख को
     tu | and | और
@@ -872,7 +872,7 @@
     sukham | happiness | सुख
     sāttvikam | sattvic | सात्त्विक
     proktam | is called | कहा गया है
-    ātma-buddhi-prasāda-jam | born of one’s own understanding’s clarity | अपनी बुद्धि की निर्मलता से उत्पन्न
+    ātma-buddhi-prasāda-jam | born of one’s own clear understanding | अपनी बुद्धि की निर्मलता से उत्पन्न
 
 - verse: 38
   speaker: Krishna
@@ -926,7 +926,7 @@
     - न तदस्ति पृथिव्यां वा दिवि देवेषु वा पुनः
     - सत्त्वं प्रकृतिजैर्मुक्तं यदेभिः स्यात्त्रिभिर्गुणैः
   en: >-
-    There is no being on earth, or even among the gods in heaven, that could be free of these three gunas born of nature.
+    Nowhere on earth, nor even among the gods in heaven, could any being be free of these three gunas, which arise from nature.
   hi: >-
     पृथ्वी पर या फिर स्वर्ग में देवताओं के बीच भी ऐसा कोई प्राणी नहीं है जो प्रकृति से उत्पन्न इन तीन गुणों से मुक्त हो।
   words: |
@@ -954,7 +954,7 @@
     - ब्राह्मणक्षत्रियविशां शूद्राणां च परन्तप
     - कर्माणि प्रविभक्तानि स्वभावप्रभवैर्गुणैः
   en: >-
-    The duties of brahmins, kshatriyas and vaishyas, and of shudras, O scorcher of foes, are apportioned according to the gunas that arise from their own nature.
+    The work of brahmins, kshatriyas, vaishyas and shudras, O scorcher of foes, is apportioned according to the gunas that arise from their own nature.
   hi: >-
     हे परंतप, ब्राह्मणों, क्षत्रियों, वैश्यों और शूद्रों के कर्म उनके स्वभाव से उत्पन्न गुणों के अनुसार बाँटे गए हैं।
   words: |
@@ -962,7 +962,7 @@
     śūdrāṇām | of shudras | शूद्रों के
     ca | and | और
     parantapa | O scorcher of foes (Arjuna) | हे परंतप (अर्जुन)
-    karmāṇi | the duties | कर्म
+    karmāṇi | the kinds of work | कर्म
     pravibhaktāni | are apportioned | बाँटे गए हैं
     svabhāva-prabhavaiḥ | arising from their own nature | स्वभाव से उत्पन्न
     guṇaiḥ | by the gunas | गुणों के द्वारा
@@ -973,7 +973,7 @@
     - शमो दमस्तपः शौचं क्षान्तिरार्जवमेव च
     - ज्ञानं विज्ञानमास्तिक्यं ब्रह्मकर्म स्वभावजम्
   en: >-
-    Calm, self-restraint, austerity, purity, patience and uprightness, knowledge, realisation and religious faith are the duty of a brahmin, born of his own nature.
+    Calm, self-restraint, austerity, purity, patience and uprightness, knowledge, realisation and religious faith are the work that comes naturally to a brahmin.
   hi: >-
     मन की शांति, इंद्रिय-संयम, तप, पवित्रता, क्षमा और सरलता तथा ज्ञान, विज्ञान और आस्तिकता—ये ब्राह्मण के स्वाभाविक कर्म हैं।
   words: |
@@ -988,7 +988,7 @@
     jñānam | knowledge | ज्ञान
     vijñānam | realisation | विज्ञान (अनुभव)
     āstikyam | religious faith | आस्तिकता
-    brahma-karma | the duty of a brahmin | ब्राह्मण का कर्म
+    brahma-karma | the work of a brahmin | ब्राह्मण का कर्म
     svabhāva-jam | born of his own nature | स्वभाव से उत्पन्न
 
 - verse: 43
@@ -997,7 +997,7 @@
     - शौर्यं तेजो धृतिर्दाक्ष्यं युद्धे चाप्यपलायनम्
     - दानमीश्वरभावश्च क्षात्रं कर्म स्वभावजम्
   en: >-
-    Valour, vigour, resolve, skill, not fleeing in battle, giving and leadership are the duty of a kshatriya, born of his own nature.
+    Valour, vigour, resolve, skill, not fleeing in battle, giving and leadership are the work that comes naturally to a kshatriya.
   hi: >-
     शूरवीरता, तेज, धैर्य, दक्षता, युद्ध में भी न भागना, दान और शासन करने का भाव—ये क्षत्रिय के स्वाभाविक कर्म हैं।
   words: |
@@ -1013,7 +1013,7 @@
     īśvara-bhāvaḥ | leadership | शासन करने का भाव
     ca | and | और
     kṣātram | of a kshatriya | क्षत्रिय का
-    karma | the duty | कर्म
+    karma | the work | कर्म
     svabhāva-jam | born of his own nature | स्वभाव से उत्पन्न
 
 - verse: 44
@@ -1022,12 +1022,12 @@
     - कृषिगौरक्ष्यवाणिज्यं वैश्यकर्म स्वभावजम्
     - परिचर्यात्मकं कर्म शूद्रस्यापि स्वभावजम्
   en: >-
-    Farming, tending cattle and trade are the duty of a vaishya, born of his own nature. Work that consists of service is likewise born of the nature of a shudra.
+    Farming, tending cattle and trade are the work that comes naturally to a vaishya. Likewise, the work of service comes naturally to a shudra.
   hi: >-
-    खेती, गोपालन और व्यापार वैश्य के स्वाभाविक कर्म हैं। इसी प्रकार सेवा का कर्म शूद्र का स्वाभाविक कर्म है।
+    खेती, गोपालन और व्यापार वैश्य के स्वाभाविक कर्म हैं। इसी प्रकार सेवा करना शूद्र का स्वाभाविक कर्म है।
   words: |
     kṛṣi-gaurakṣya-vāṇijyam | farming, tending cattle and trade | खेती, गोपालन और व्यापार
-    vaiśya-karma | the duty of a vaishya | वैश्य का कर्म
+    vaiśya-karma | the work of a vaishya | वैश्य का कर्म
     svabhāva-jam | born of his own nature | स्वभाव से उत्पन्न
     paricaryā-ātmakam | consisting of service | सेवारूप
     karma | work | कर्म
@@ -1067,7 +1067,7 @@
   en: >-
     A person finds perfection by worshipping, through his own work, the one from whom beings come forth and by whom all this is pervaded.
   hi: >-
-    जिससे प्राणियों की उत्पत्ति होती है और जिससे यह सब व्याप्त है, उसकी अपने कर्म से पूजा करके मनुष्य सिद्धि पा लेता है।
+    जिससे प्राणियों की उत्पत्ति होती है और जिससे यह सब व्याप्त है, अपने कर्म से उसकी पूजा करके मनुष्य सिद्धि पा लेता है।
   words: |
     yataḥ | from whom | जिससे
     pravṛttiḥ | the coming forth | उत्पत्ति
@@ -1155,7 +1155,7 @@
     - सिद्धिं प्राप्तो यथा ब्रह्म तथाप्नोति निबोध मे
     - समासेनैव कौन्तेय निष्ठा ज्ञानस्य या परा
   en: >-
-    Learn from me just in brief, O son of Kunti, how one who has reached perfection attains Brahman, which is the highest culmination of knowledge.
+    Learn from me in brief, O son of Kunti, how one who has reached perfection attains Brahman, which is the very summit of knowledge.
   hi: >-
     हे कुंतीपुत्र, सिद्धि पा चुका मनुष्य जिस प्रकार ब्रह्म को प्राप्त करता है, जो ज्ञान की परम निष्ठा है, वह मुझसे संक्षेप में ही समझो।
   words: |
@@ -1181,9 +1181,9 @@
     - बुद्ध्या विशुद्धया युक्तो धृत्यात्मानं नियम्य च
     - शब्दादीन्विषयांस्त्यक्त्वा रागद्वेषौ व्युदस्य च
   en: >-
-    Joined with a pure understanding, controlling oneself with resolve, giving up sound and the other sense objects, and casting off attraction and aversion;
+    Joined with a pure understanding, one controls oneself with resolve, gives up sound and the other sense objects, and casts off attraction and aversion.
   hi: >-
-    विशुद्ध बुद्धि से युक्त होकर, धैर्य से अपने को वश में करके, शब्द आदि विषयों को त्यागकर और राग-द्वेष को दूर करके;
+    विशुद्ध बुद्धि से युक्त मनुष्य धैर्य से अपने को वश में करता है, शब्द आदि विषयों को त्याग देता है और राग-द्वेष को दूर कर देता है।
   words: |
     buddhyā | with understanding | बुद्धि से
     viśuddhayā | pure | विशुद्ध
@@ -1205,9 +1205,9 @@
     - विविक्तसेवी लघ्वाशी यतवाक्कायमानसः
     - ध्यानयोगपरो नित्यं वैराग्यं समुपाश्रितः
   en: >-
-    Living in solitude, eating lightly, with speech, body and mind restrained, always intent on the yoga of meditation and taking refuge in dispassion;
+    One lives in solitude, eats lightly and restrains speech, body and mind, always intent on the yoga of meditation and taking refuge in dispassion.
   hi: >-
-    एकांत में रहने वाला, हल्का भोजन करने वाला, वाणी, शरीर और मन को वश में रखने वाला, सदा ध्यानयोग में तत्पर और वैराग्य का आश्रय लिए हुए;
+    वह एकांत में रहता है, हल्का भोजन करता है, वाणी, शरीर और मन को वश में रखता है, सदा ध्यानयोग में तत्पर रहता है और वैराग्य का आश्रय लेता है।
   words: |
     vivikta-sevī | living in solitude | एकांत में रहने वाला
     laghu-āśī | eating lightly | हल्का भोजन करने वाला
@@ -1245,7 +1245,7 @@
     - ब्रह्मभूतः प्रसन्नात्मा न शोचति न काङ्क्षति
     - समः सर्वेषु भूतेषु मद्भक्तिं लभते पराम्
   en: >-
-    Having become Brahman, serene in mind, he neither grieves nor craves. The same towards all beings, he attains supreme devotion to me.
+    One who has become Brahman is serene in mind, and does not grieve or crave. He regards all beings alike, and gains the highest devotion to me.
   hi: >-
     ब्रह्मरूप हुआ, प्रसन्न मन वाला वह न शोक करता है, न कुछ चाहता है। सब प्राणियों में समभाव रखता हुआ वह मेरी परम भक्ति पाता है।
   words: |
@@ -1270,7 +1270,7 @@
   en: >-
     Through devotion he comes to know me, how great I am and who I am in truth. Then, knowing me in truth, he enters into me at once.
   hi: >-
-    भक्ति से वह मुझे तत्त्व से जान लेता है कि मैं कितना हूँ और कौन हूँ। फिर मुझे तत्त्व से जानकर वह तत्काल मुझमें प्रवेश कर जाता है।
+    भक्ति के द्वारा वह मुझे यथार्थ रूप में जान लेता है कि मैं कितना महान हूँ और कौन हूँ। फिर मुझे यथार्थ रूप में जानकर वह तत्काल मुझमें प्रवेश कर जाता है।
   words: |
     bhaktyā | through devotion | भक्ति से
     mām | me | मुझे
@@ -1335,7 +1335,7 @@
     - मच्चित्तः सर्वदुर्गाणि मत्प्रसादात्तरिष्यसि
     - अथ चेत्त्वमहङ्कारान्न श्रोष्यसि विनङ्क्ष्यसि
   en: >-
-    With your mind on me, you will cross over all difficulties by my grace. But if, out of ego, you will not listen, you will perish.
+    Keep your mind on me, and by my grace you will come through every difficulty. But if ego keeps you from listening, you will perish.
   hi: >-
     मुझमें चित्त लगाकर तुम मेरी कृपा से सब कठिनाइयों को पार कर जाओगे। परंतु यदि अहंकार के कारण नहीं सुनोगे, तो नष्ट हो जाओगे।
   words: |
@@ -1382,7 +1382,7 @@
     - स्वभावजेन कौन्तेय निबद्धः स्वेन कर्मणा
     - कर्तुं नेच्छसि यन्मोहात्करिष्यस्यवशोऽपि तत्
   en: >-
-    You are bound by your own action, born of your nature, O son of Kunti. What you do not wish to do, out of delusion, you will do even against your will.
+    You are bound by your own action, born of your nature, O son of Kunti. What in your delusion you do not wish to do, you will do even against your will.
   hi: >-
     हे कुंतीपुत्र, मोह के कारण तुम जिसे करना नहीं चाहते, उसे भी अपने स्वभाव से उत्पन्न कर्म से बँधे हुए विवश होकर करोगे।
   words: |
@@ -1407,7 +1407,7 @@
     - ईश्वरः सर्वभूतानां हृद्देशेऽर्जुन तिष्ठति
     - भ्रामयन्सर्वभूतानि यन्त्रारूढानि मायया
   en: >-
-    The Lord dwells in the heart of all beings, O Arjuna, and by his maya he makes all beings revolve, as though mounted on a machine.
+    In the heart of every being, O Arjuna, lives the Lord. By his maya he turns all beings round and round, as if they rode on a machine.
   hi: >-
     हे अर्जुन, ईश्वर सब प्राणियों के हृदय में रहता है और अपनी माया से सब प्राणियों को ऐसे घुमाता है मानो वे किसी यंत्र पर चढ़े हों।
   words: |
@@ -1427,7 +1427,7 @@
     - तमेव शरणं गच्छ सर्वभावेन भारत
     - तत्प्रसादात्परां शान्तिं स्थानं प्राप्स्यसि शाश्वतम्
   en: >-
-    Go to him alone for refuge with your whole being, O Bharata. By his grace you will attain supreme peace and the eternal abode.
+    Take refuge in him alone with your whole being, O Bharata. Through his grace you will find the highest peace and an everlasting home.
   hi: >-
     हे भारत, पूरे भाव से उसी की शरण में जाओ। उसकी कृपा से तुम परम शांति और शाश्वत धाम पाओगे।
   words: |
@@ -1450,7 +1450,7 @@
     - इति ते ज्ञानमाख्यातं गुह्याद्गुह्यतरं मया
     - विमृश्यैतदशेषेण यथेच्छसि तथा कुरु
   en: >-
-    So I have told you knowledge that is more secret than any secret. Reflect on it fully, and then do as you wish.
+    Thus I have taught you a knowledge more secret than any secret. Reflect on it fully, and then do as you wish.
   hi: >-
     इस प्रकार मैंने तुम्हें गोपनीय से भी अधिक गोपनीय ज्ञान बता दिया। इस पर पूरी तरह विचार करके जैसा चाहो, वैसा करो।
   words: |
@@ -1501,9 +1501,9 @@
     - मन्मना भव मद्भक्तो मद्याजी मां नमस्कुरु
     - मामेवैष्यसि सत्यं ते प्रतिजाने प्रियोऽसि मे
   en: >-
-    Keep your mind on me, be my devotee, worship me and bow to me. You will come to me alone. I promise you this in truth, for you are dear to me.
+    Keep your mind on me, be my devotee, worship me and bow to me. You will surely come to me. I promise you this in truth, for you are dear to me.
   hi: >-
-    मुझमें मन लगाओ, मेरे भक्त बनो, मेरा पूजन करो और मुझे प्रणाम करो। तुम मुझे ही पाओगे, यह मैं तुमसे सच्ची प्रतिज्ञा करता हूँ, क्योंकि तुम मुझे प्रिय हो।
+    मुझमें मन लगाओ, मेरे भक्त बनो, मेरा पूजन करो और मुझे प्रणाम करो। तुम मुझे ही पाओगे। मैं तुमसे यह सच्ची प्रतिज्ञा करता हूँ, क्योंकि तुम मुझे प्रिय हो।
   words: |
     mat-manāḥ | with your mind on me | मुझमें मन लगाने वाले
     bhava | be | बनो
@@ -1512,7 +1512,7 @@
     mām | to me | मुझे
     namaskuru | bow | प्रणाम करो
     mām | to me | मुझे
-    eva | alone | ही
+    eva | surely | ही
     eṣyasi | you will come | पाओगे
     satyam | in truth | सच्ची
     te | to you | तुमसे
@@ -1577,7 +1577,7 @@
     - य इमं परमं गुह्यं मद्भक्तेष्वभिधास्यति
     - भक्तिं मयि परां कृत्वा मामेवैष्यत्यसंशयः
   en: >-
-    Whoever teaches this supreme secret among my devotees, offering me the highest devotion, will come to me alone, without doubt.
+    Whoever teaches this supreme secret among my devotees, offering me the highest devotion, will surely come to me. Of this there is no doubt.
   hi: >-
     जो मुझमें परम भक्ति रखकर यह परम रहस्य मेरे भक्तों में कहेगा, वह मुझे ही प्राप्त होगा, इसमें संदेह नहीं।
   words: |
@@ -1592,7 +1592,7 @@
     parām | the highest | परम
     kṛtvā | offering | करके
     mām | to me | मुझे
-    eva | alone | ही
+    eva | surely | ही
     eṣyati | will come | प्राप्त होगा
     asaṃśayaḥ | without doubt | निःसंदेह
 
@@ -1726,7 +1726,7 @@
     - इत्यहं वासुदेवस्य पार्थस्य च महात्मनः
     - संवादमिममश्रौषमद्भुतं रोमहर्षणम्
   en: >-
-    So I heard this wondrous dialogue of Vasudeva and the great-souled Partha, which makes the hair stand on end.
+    Such was the dialogue I heard between Vasudeva and the great-souled Partha, a wonder that makes the hair stand on end.
   hi: >-
     इस प्रकार मैंने वासुदेव और महात्मा पार्थ का यह अद्भुत, रोमांचित कर देने वाला संवाद सुना।
   words: |
@@ -1771,7 +1771,7 @@
     - राजन्संस्मृत्य संस्मृत्य संवादमिममद्भुतम्
     - केशवार्जुनयोः पुण्यं हृष्यामि च मुहुर्मुहुः
   en: >-
-    O king, each time I recall this wondrous and holy dialogue of Keshava and Arjuna, I rejoice again and again.
+    O king, as my mind keeps returning to this wondrous and holy dialogue of Keshava and Arjuna, joy fills me time after time.
   hi: >-
     हे राजन्, केशव और अर्जुन के इस अद्भुत और पवित्र संवाद को याद कर-करके मैं बार-बार हर्षित होता हूँ।
   words: |
@@ -1785,8 +1785,8 @@
     puṇyam | holy | पवित्र
     hṛṣyāmi | I rejoice | हर्षित होता हूँ
     ca | and | और
-    muhuḥ | again | बार
-    muhuḥ | and again | बार
+    muhuḥ | again | फिर
+    muhuḥ | and again | और फिर
 
 - verse: 77
   speaker: Sanjaya
@@ -1794,7 +1794,7 @@
     - तच्च संस्मृत्य संस्मृत्य रूपमत्यद्भुतं हरेः
     - विस्मयो मे महान्राजन्हृष्यामि च पुनः पुनः
   en: >-
-    And each time I recall that most wondrous form of Hari, great is my amazement, O king, and I rejoice over and over.
+    And as my mind keeps returning to that most wondrous form of Hari, I am greatly amazed, O king, and joy fills me over and over.
   hi: >-
     और हे राजन्, हरि के उस अत्यंत अद्भुत रूप को याद कर-करके मुझे महान विस्मय होता है और मैं बार-बार हर्ष से भर उठता हूँ।
   words: |
@@ -1820,7 +1820,7 @@
     - यत्र योगेश्वरः कृष्णो यत्र पार्थो धनुर्धरः
     - तत्र श्रीर्विजयो भूतिर्ध्रुवा नीतिर्मतिर्मम
   en: >-
-    Wherever there is Krishna, the Lord of yoga, and wherever there is Partha, the archer, there are fortune, victory, prosperity and unfailing right conduct. This is my conviction.
+    Where Krishna is, the Lord of yoga, and where Partha is, bearing his bow, there fortune, victory, prosperity and unfailing right conduct are found. So I believe.
   hi: >-
     जहाँ योगेश्वर कृष्ण हैं और जहाँ धनुर्धारी पार्थ हैं, वहीं श्री, विजय, ऐश्वर्य और अटल नीति है—यह मेरा मत है।
   words: |
