@@ -314,12 +314,12 @@
     - न कर्तृत्वं न कर्माणि लोकस्य सृजति प्रभुः
     - न कर्मफलसंयोगं स्वभावस्तु प्रवर्तते
   en: >-
-    The lord does not create people’s sense of being the doer, nor their actions, nor the link between action and its fruit. It is their own nature that is at work.
+    The lord does not create people’s agency, nor their actions, nor the link between action and its fruit. Rather, it is their own nature that is at work.
   hi: >-
-    प्रभु न लोगों के कर्तापन को रचता है, न कर्मों को और न कर्म के साथ फल के संयोग को। यह तो स्वभाव है जो कार्य करता है।
+    प्रभु न लोगों के कर्तापन को रचता है, न कर्मों को और न कर्म के साथ फल के संयोग को; बल्कि स्वभाव ही कार्य करता है।
   words: |
     na | neither | न
-    kartṛtvam | the state of being doer | कर्तापन को
+    kartṛtvam | agency, being the doer | कर्तापन को
     na | nor | न
     karmāṇi | actions | कर्मों को
     lokasya | of people | लोगों के
@@ -363,7 +363,7 @@
     - ज्ञानेन तु तदज्ञानं येषां नाशितमात्मनः
     - तेषामादित्यवज्ज्ञानं प्रकाशयति तत्परम्
   en: >-
-    But in those whose ignorance has been destroyed by knowledge of the Self, that knowledge lights up the Supreme like the sun.
+    But for those whose ignorance has been destroyed by knowledge of the Self, knowledge shines like the sun and lights up the Supreme.
   hi: >-
     परंतु जिनका वह अज्ञान आत्मा के ज्ञान से नष्ट हो गया है, उनका ज्ञान सूर्य की तरह उस परम तत्त्व को प्रकाशित कर देता है।
   words: |
@@ -387,7 +387,7 @@
     - तद्बुद्धयस्तदात्मानस्तन्निष्ठास्तत्परायणाः
     - गच्छन्त्यपुनरावृत्तिं ज्ञाननिर्धूतकल्मषाः
   en: >-
-    With their understanding set on That, with That as their Self, grounded in That and holding That as their highest goal, their impurities shaken off by knowledge, they go where there is no returning.
+    With their understanding set on That, with That as their Self, grounded in That and holding That as their highest goal, their impurities shaken off by knowledge, they reach the state from which there is no return.
   hi: >-
     जिनकी बुद्धि उसी में लगी है, वही जिनकी आत्मा है, उसी में जिनकी निष्ठा है और वही जिनका परम लक्ष्य है, वे ज्ञान से पाप धुल जाने पर वहाँ पहुँचते हैं जहाँ से लौटना नहीं होता।
   words: |
@@ -396,7 +396,7 @@
     tat-niṣṭhāḥ | grounded in That | उसमें निष्ठा रखने वाले
     tat-parāyaṇāḥ | with That as highest goal | उसे परम लक्ष्य मानने वाले
     gacchanti | they go | पहुँचते हैं
-    apunaḥ-āvṛttim | to where none returns | फिर न लौटने की स्थिति को
+    apunaḥ-āvṛttim | to the state without return | फिर न लौटने की स्थिति को
     jñāna-nirdhūta-kalmaṣāḥ | with impurities shaken off by knowledge | ज्ञान से धुले पापों वाले
 
 - verse: 18
@@ -551,7 +551,7 @@
     - योऽन्तःसुखोऽन्तरारामस्तथान्तर्ज्योतिरेव यः
     - स योगी ब्रह्मनिर्वाणं ब्रह्मभूतोऽधिगच्छति
   en: >-
-    The yogi whose happiness is within, whose delight is within, and whose light is within alone, becomes Brahman and reaches the nirvana of Brahman.
+    The yogi whose happiness is within, whose delight is within, and whose light comes only from within, becomes Brahman and reaches the nirvana of Brahman.
   hi: >-
     जिसका सुख भीतर है, जो भीतर रमता है और जिसका प्रकाश भी भीतर ही है, वह योगी ब्रह्मरूप होकर ब्रह्मनिर्वाण को प्राप्त करता है।
   words: |
@@ -611,9 +611,9 @@
     - स्पर्शान्कृत्वा बहिर्बाह्यांश्चक्षुश्चैवान्तरे भ्रुवोः
     - प्राणापानौ समौ कृत्वा नासाभ्यन्तरचारिणौ
   en: >-
-    Keeping outer contacts outside, fixing the gaze between the eyebrows, and balancing the outward and inward breaths that move within the nostrils,
+    He keeps outer contacts outside, fixes his gaze between the eyebrows, and balances the outward and inward breaths that move within the nostrils.
   hi: >-
-    बाहरी विषयों को बाहर ही रखकर, दृष्टि को भौंहों के बीच टिकाकर, और नासिका के भीतर चलने वाले प्राण और अपान को सम करके,
+    वह बाहरी विषयों को बाहर ही रखता है, दृष्टि को भौंहों के बीच टिकाता है, और नासिका के भीतर चलने वाले प्राण और अपान को सम करता है।
   words: |
     sparśān | sense contacts | विषयों को
     kṛtvā | having kept | रखकर
@@ -655,9 +655,9 @@
     - भोक्तारं यज्ञतपसां सर्वलोकमहेश्वरम्
     - सुहृदं सर्वभूतानां ज्ञात्वा मां शान्तिमृच्छति
   en: >-
-    Knowing me as the one who receives sacrifices and austerities, the great lord of all the worlds and the friend of all beings, he comes to peace.
+    Whoever knows me as the one who receives sacrifices and austerities, the great lord of all the worlds and the friend of all beings, comes to peace.
   hi: >-
-    मुझे यज्ञों और तपों का भोक्ता, सब लोकों का महान ईश्वर और सब प्राणियों का हितैषी मित्र जानकर वह शांति पाता है।
+    मुझे यज्ञों और तपों का भोक्ता, सब लोकों का महान ईश्वर और सब प्राणियों का हितैषी मित्र जानकर मनुष्य शांति पाता है।
   words: |
     bhoktāram | as the receiver and enjoyer | भोक्ता
     yajña-tapasām | of sacrifices and austerities | यज्ञों और तपों का
