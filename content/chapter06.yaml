@@ -4,7 +4,7 @@
     - अनाश्रितः कर्मफलं कार्यं कर्म करोति यः
     - स संन्यासी च योगी च न निरग्निर्न चाक्रियः
   en: >-
-    Whoever does the action that ought to be done, without depending on its fruit, is both a renouncer and a yogi, not one who keeps no sacred fire, nor one who does no work.
+    The one who does what ought to be done, without depending on the fruit of action, is both a renouncer and a yogi. That is not so of one who keeps no sacred fire, or of one who does no work.
   hi: >-
     जो कर्मफल का आश्रय लिए बिना करने योग्य कर्म करता है, वही संन्यासी और योगी है; न कि वह जिसने अग्नि छोड़ दी है, और न वह जिसने क्रियाएँ छोड़ दी हैं।
   words: |
@@ -101,9 +101,9 @@
     - उद्धरेदात्मनात्मानं नात्मानमवसादयेत्
     - आत्मैव ह्यात्मनो बन्धुरात्मैव रिपुरात्मनः
   en: >-
-    One should lift oneself up by oneself, and not let oneself sink. For one is oneself one’s own friend, and one is oneself one’s own enemy.
+    A person should lift himself up by his own self, and not let himself sink. For he alone is his own friend, and he alone is his own enemy.
   hi: >-
-    मनुष्य अपने द्वारा अपना उद्धार करे, अपने को नीचे न गिरने दे; क्योंकि वह स्वयं ही अपना मित्र है और स्वयं ही अपना शत्रु है।
+    मनुष्य स्वयं ही अपने को ऊपर उठाए, अपने को गिरने न दे; क्योंकि अपना मित्र भी वह स्वयं है और अपना शत्रु भी वह स्वयं ही है।
   words: |
     uddharet | one should lift up | ऊपर उठाए
     ātmanā | by oneself | अपने द्वारा
@@ -156,13 +156,13 @@
   en: >-
     In one who has conquered himself and is at peace, the supreme Self stands steady in cold and heat, in pleasure and pain, and in honour and dishonour too.
   hi: >-
-    जिसने अपने को जीत लिया है और जो पूर्ण शांत है, उसमें परमात्मा सर्दी-गर्मी, सुख-दुख तथा मान-अपमान में भी स्थिर रूप से स्थित रहता है।
+    जिसने अपने को जीत लिया है और जो पूर्ण शांत है, उसमें परमात्मा सर्दी-गर्मी, सुख-दुःख तथा मान-अपमान में भी अविचल रहता है।
   words: |
-    jita-ātmanaḥ | of the self-conquered one | अपने को जीतने वाले का
+    jita-ātmanaḥ | of one who conquered himself | अपने को जीतने वाले का
     praśāntasya | of one at peace | पूर्ण शांत मनुष्य का
     parama-ātmā | the supreme Self | परमात्मा
-    samāhitaḥ | stands steady | स्थिर रूप से स्थित है
-    śīta-uṣṇa-sukha-duḥkheṣu | in cold, heat, pleasure and pain | सर्दी-गर्मी और सुख-दुख में
+    samāhitaḥ | stands steady | अविचल रहता है
+    śīta-uṣṇa-sukha-duḥkheṣu | in cold, heat, pleasure and pain | सर्दी-गर्मी और सुख-दुःख में
     tathā | and also | तथा
     māna-apamānayoḥ | in honour and dishonour | मान और अपमान में
 
@@ -191,9 +191,9 @@
     - सुहृन्मित्रार्युदासीनमध्यस्थद्वेष्यबन्धुषु
     - साधुष्वपि च पापेषु समबुद्धिर्विशिष्यते
   en: >-
-    He excels who is even-minded towards well-wishers, friends and enemies, the indifferent and the neutral, the hateful and his kin, and towards the good and even the sinful.
+    A person excels when he is even-minded towards well-wishers, friends and enemies, the indifferent and the neutral, the hated and his own kin, and towards the good and even the sinful.
   hi: >-
-    हितैषी, मित्र, शत्रु, उदासीन, मध्यस्थ, द्वेष के पात्र और संबंधियों में, तथा सज्जनों और पापियों में भी जिसकी बुद्धि समान रहती है, वह श्रेष्ठ है।
+    हितैषियों, मित्रों, शत्रुओं, उदासीनों, मध्यस्थों, द्वेष के पात्रों और संबंधियों के प्रति, तथा सज्जनों और पापियों के प्रति भी जिसकी बुद्धि समान रहती है, वह श्रेष्ठ है।
   words: |
     suhṛt-mitra-ari-udāsīna-madhyastha-dveṣya-bandhuṣu | towards well-wishers, friends, foes, neutrals, hated, kin | हितैषी, मित्र, शत्रु, उदासीन-मध्यस्थ, द्वेषपात्र, बंधु में
     sādhuṣu | towards the good | सज्जनों में
@@ -297,7 +297,7 @@
   en: >-
     Serene and fearless, firm in the vow of chastity, with his mind restrained and his thought on me, he should sit steadfast in yoga, holding me as the highest.
   hi: >-
-    शांत अंतःकरण वाला और निर्भय होकर, ब्रह्मचर्य के व्रत में स्थित रहकर, मन को वश में करके और मुझमें चित्त लगाकर, वह योगयुक्त और मेरे परायण होकर बैठे।
+    शांत अंतःकरण वाला और निर्भय होकर, ब्रह्मचर्य के व्रत में स्थित रहकर, मन को वश में करके और मुझमें चित्त लगाकर, वह मुझे ही परम मानते हुए योगयुक्त होकर बैठे।
   words: |
     praśānta-ātmā | serene in mind | शांत अंतःकरण वाला
     vigata-bhīḥ | free from fear | भयरहित
@@ -308,7 +308,7 @@
     mat-cittaḥ | with thought on me | मुझमें चित्त लगाए
     yuktaḥ | steadfast in yoga | योगयुक्त होकर
     āsīta | he should sit | बैठे
-    mat-paraḥ | holding me as the highest | मेरे परायण
+    mat-paraḥ | holding me as the highest | मुझे परम मानते हुए
 
 - verse: 15
   speaker: Krishna
@@ -337,9 +337,9 @@
     - नात्यश्नतस्तु योगोऽस्ति न चैकान्तमनश्नतः
     - न चातिस्वप्नशीलस्य जाग्रतो नैव चार्जुन
   en: >-
-    But yoga is not for one who eats too much, nor for one who does not eat at all; not for one given to too much sleep, Arjuna, nor for one who keeps awake.
+    But yoga is not for one who eats too much, nor for one who does not eat at all; not for one given to too much sleep, Arjuna, nor for one who goes without sleep.
   hi: >-
-    परंतु हे अर्जुन, योग न बहुत खाने वाले का सिद्ध होता है, न बिल्कुल न खाने वाले का; न बहुत सोने वाले का, और न जागते ही रहने वाले का।
+    परंतु हे अर्जुन, योग न उसके लिए है जो बहुत अधिक खाता है, न उसके लिए जो बिलकुल नहीं खाता; न उसके लिए जो बहुत अधिक सोता है, और न उसके लिए जो जागता ही रहता है।
   words: |
     na | not | न
     ati-aśnataḥ | for one eating too much | बहुत खाने वाले का
@@ -348,7 +348,7 @@
     asti | is | होता है
     na | not | न
     ca | and | और
-    ekāntam | at all | बिल्कुल
+    ekāntam | at all | बिलकुल
     anaśnataḥ | for one not eating | न खाने वाले का
     na | not | न
     ca | and | और
@@ -367,7 +367,7 @@
   en: >-
     For one who is balanced in food and recreation, balanced in the effort he gives to actions, and balanced in sleep and waking, yoga becomes the destroyer of sorrow.
   hi: >-
-    जिसका आहार-विहार संतुलित है, कर्मों में जिसकी चेष्टा संतुलित है और जिसका सोना-जागना संतुलित है, उसके लिए योग दुखों का नाश करने वाला होता है।
+    जिसका आहार-विहार संतुलित है, कर्मों में जिसकी चेष्टा संतुलित है और जिसका सोना-जागना संतुलित है, उसके लिए योग दुःखों का नाश करने वाला होता है।
   words: |
     yukta-āhāra-vihārasya | for one balanced in food and recreation | संतुलित आहार-विहार वाले का
     yukta-ceṣṭasya | for one balanced in effort | संतुलित चेष्टा वाले का
@@ -375,7 +375,7 @@
     yukta-svapna-avabodhasya | for one balanced in sleep and waking | संतुलित सोने-जागने वाले का
     yogaḥ | yoga | योग
     bhavati | becomes | होता है
-    duḥkha-hā | the destroyer of sorrow | दुख का नाश करने वाला
+    duḥkha-hā | the destroyer of sorrow | दुःख का नाश करने वाला
 
 - verse: 18
   speaker: Krishna
@@ -406,9 +406,9 @@
     - यथा दीपो निवातस्थो नेङ्गते सोपमा स्मृता
     - योगिनो यतचित्तस्य युञ्जतो योगमात्मनः
   en: >-
-    As a lamp sheltered from the wind does not flicker: that is the likeness handed down for the yogi of controlled mind who practises the yoga of the Self.
+    A lamp sheltered from the wind does not flicker. That is the image handed down for the yogi who has controlled his mind and practises the yoga of the Self.
   hi: >-
-    जैसे हवा से रहित स्थान में रखा दीपक नहीं काँपता, वही उपमा आत्मा के योग का अभ्यास करने वाले, संयत चित्त वाले योगी के लिए कही गई है।
+    जहाँ हवा न चलती हो, वहाँ रखे दीपक की लौ नहीं काँपती। यही उपमा उस योगी के लिए कही गई है, जो चित्त को वश में रखकर आत्मा के योग का अभ्यास करता है।
   words: |
     yathā | as | जैसे
     dīpaḥ | a lamp | दीपक
@@ -430,7 +430,7 @@
     - यत्रोपरमते चित्तं निरुद्धं योगसेवया
     - यत्र चैवात्मनात्मानं पश्यन्नात्मनि तुष्यति
   en: >-
-    It is the state in which the mind, restrained by the practice of yoga, comes to rest, and in which, seeing the Self by oneself, one is content in the Self.
+    It is the state in which the mind, restrained by the practice of yoga, comes to rest, and in which, seeing the Self through one’s own self, one is content in the Self.
   hi: >-
     यह वह अवस्था है जिसमें योग के अभ्यास से रोका हुआ चित्त शांत हो जाता है, और जिसमें मनुष्य अपने द्वारा आत्मा को देखता हुआ आत्मा में ही संतुष्ट रहता है।
   words: |
@@ -456,7 +456,7 @@
   en: >-
     In that state one knows the boundless happiness that lies beyond the senses and is grasped by the understanding; and, established there, one never strays from the truth.
   hi: >-
-    उस अवस्था में वह उस अनंत सुख का अनुभव करता है, जो इंद्रियों से परे है और बुद्धि से ग्रहण किया जाता है; और उसमें स्थित होकर वह तत्त्व से कभी विचलित नहीं होता।
+    उस अवस्था में मनुष्य वह अनंत सुख अनुभव करता है, जो इंद्रियों से परे है और बुद्धि से ग्रहण किया जाता है; और उसमें स्थित होकर वह तत्त्व से कभी विचलित नहीं होता।
   words: |
     sukham | happiness | सुख को
     ātyantikam | boundless | अनंत
@@ -482,7 +482,7 @@
   en: >-
     Having gained it, one thinks no other gain greater; established in it, one is not shaken even by heavy sorrow.
   hi: >-
-    उसे पाकर वह किसी दूसरे लाभ को उससे बड़ा नहीं मानता, और उसमें स्थित होकर भारी दुख से भी विचलित नहीं होता।
+    उसे पाकर वह किसी दूसरे लाभ को उससे बड़ा नहीं मानता, और उसमें स्थित होकर भारी दुःख से भी विचलित नहीं होता।
   words: |
     yam | which | जिसे
     labdhvā | having gained | पाकर
@@ -496,7 +496,7 @@
     yasmin | in which | जिसमें
     sthitaḥ | established | स्थित होकर
     na | not | नहीं
-    duḥkhena | by sorrow | दुख से
+    duḥkhena | by sorrow | दुःख से
     guruṇā | heavy | भारी
     api | even | भी
     vicālyate | one is shaken | विचलित किया जाता है
@@ -507,13 +507,13 @@
     - तं विद्याद्दुःखसंयोगवियोगं योगसंज्ञितम्
     - स निश्चयेन योक्तव्यो योगोऽनिर्विण्णचेतसा
   en: >-
-    One should know that this parting from union with sorrow is what is called yoga. That yoga is to be practised with resolve, and with a heart that does not despond.
+    One should know that this parting from union with sorrow is what is called yoga. That yoga is to be practised with resolve, and without losing heart.
   hi: >-
-    दुख के संयोग से उस वियोग का ही नाम योग है, ऐसा जानना चाहिए। उस योग का अभ्यास दृढ़ निश्चय से और चित्त में हताशा लाए बिना करना चाहिए।
+    दुःख के संयोग से उस वियोग का ही नाम योग है, ऐसा जानना चाहिए। उस योग का अभ्यास दृढ़ निश्चय से और चित्त में हताशा लाए बिना करना चाहिए।
   words: |
     tam | that | उस
     vidyāt | one should know | जानना चाहिए
-    duḥkha-saṃyoga-viyogam | parting from union with sorrow | दुख के संयोग से वियोग को
+    duḥkha-saṃyoga-viyogam | parting from union with sorrow | दुःख के संयोग से वियोग को
     yoga-saṃjñitam | as called yoga | योग नाम वाला
     saḥ | that | वह
     niścayena | with resolve | दृढ़ निश्चय से
@@ -529,7 +529,7 @@
   en: >-
     One should give up entirely all the desires born of selfish purpose, and with the mind alone rein in the whole company of the senses on every side.
   hi: >-
-    संकल्प से उत्पन्न होने वाली सब कामनाओं को पूरी तरह छोड़कर, मन के द्वारा ही इंद्रियों के समूह को सब ओर से वश में करे।
+    मनुष्य संकल्प से उत्पन्न होने वाली सब कामनाओं को पूरी तरह छोड़कर, मन के द्वारा ही इंद्रियों के समूह को सब ओर से वश में करे।
   words: |
     saṅkalpa-prabhavān | born of selfish purpose | संकल्प से उत्पन्न
     kāmān | desires | कामनाओं को
@@ -550,7 +550,7 @@
   en: >-
     Little by little one should come to rest, through an understanding held firm by steadiness. Having settled the mind in the Self, one should think of nothing at all.
   hi: >-
-    धैर्य से थामी हुई बुद्धि के द्वारा धीरे-धीरे शांत होता जाए, और मन को आत्मा में स्थित करके कुछ भी चिंतन न करे।
+    मनुष्य धैर्य से थामी हुई बुद्धि के द्वारा धीरे-धीरे शांत होता जाए, और मन को आत्मा में स्थित करके किसी भी बात का चिंतन न करे।
   words: |
     śanaiḥ | little | धीरे
     śanaiḥ | by little | धीरे
@@ -573,7 +573,7 @@
   en: >-
     Wherever the restless, unsteady mind wanders off, from there one should draw it back and bring it under control in the Self alone.
   hi: >-
-    यह चंचल और अस्थिर मन जहाँ-जहाँ भटककर जाए, वहाँ-वहाँ से इसे रोककर आत्मा में ही वश में लाए।
+    चंचल और अस्थिर मन जहाँ-जहाँ भटककर जाए, वहाँ-वहाँ से मनुष्य इसे लौटा लाए और वश में करके आत्मा में ही लगाए।
   words: |
     yataḥ | wherever | जहाँ
     yataḥ | in whatever direction | जहाँ भी
@@ -596,7 +596,7 @@
     - प्रशान्तमनसं ह्येनं योगिनं सुखमुत्तमम्
     - उपैति शान्तरजसं ब्रह्मभूतमकल्मषम्
   en: >-
-    For the highest happiness comes to this yogi whose mind is at peace, in whom rajas is stilled, who is stainless and has become Brahman.
+    For the highest happiness comes to this yogi whose mind is at peace, in whom rajas is stilled, who is free from stain and has become Brahman.
   hi: >-
     क्योंकि जिसका मन पूर्ण शांत है, जिसका रजोगुण शांत हो गया है, जो निष्पाप है और ब्रह्मरूप हो गया है, ऐसे योगी को उत्तम सुख प्राप्त होता है।
   words: |
@@ -609,7 +609,7 @@
     upaiti | comes | प्राप्त होता है
     śānta-rajasam | in whom rajas is stilled | शांत रजोगुण वाले
     brahma-bhūtam | who has become Brahman | ब्रह्मरूप हुए
-    akalmaṣam | stainless | निष्पाप
+    akalmaṣam | free from stain | निष्पाप
 
 - verse: 28
   speaker: Krishna
@@ -659,7 +659,7 @@
     - यो मां पश्यति सर्वत्र सर्वं च मयि पश्यति
     - तस्याहं न प्रणश्यामि स च मे न प्रणश्यति
   en: >-
-    Whoever sees me everywhere and sees everything in me, to him I am never lost, and he is never lost to me.
+    When a person sees me in every place and sees all things in me, I do not pass from his sight, and he does not pass from mine.
   hi: >-
     जो मुझे सब जगह देखता है और सब कुछ मुझमें देखता है, उससे मैं कभी ओझल नहीं होता और वह मुझसे कभी ओझल नहीं होता।
   words: |
@@ -711,9 +711,9 @@
     - आत्मौपम्येन सर्वत्र समं पश्यति योऽर्जुन
     - सुखं वा यदि वा दुःखं स योगी परमो मतः
   en: >-
-    Whoever, by likeness to himself, sees the same in everyone, Arjuna, whether it be pleasure or pain, is held to be the highest yogi.
+    One who sees everyone as like himself, Arjuna, and their pleasure or pain as the same as his own, is held to be the highest yogi.
   hi: >-
-    हे अर्जुन, जो सबको अपने जैसा मानकर सुख हो या दुख, उसे सबमें समान देखता है, वह योगी परम श्रेष्ठ माना गया है।
+    हे अर्जुन, जो सबको अपने जैसा मानकर उनके सुख या दुःख को अपने सुख-दुःख के समान देखता है, वह योगी सर्वश्रेष्ठ माना गया है।
   words: |
     ātma-aupamyena | by likeness to himself | अपने जैसा मानकर
     sarvatra | in everyone | सबमें
@@ -725,7 +725,7 @@
     vā | whether | चाहे
     yadi | if | यदि
     vā | or | अथवा
-    duḥkham | pain | दुख को
+    duḥkham | pain | दुःख को
     saḥ | that | वह
     yogī | yogi | योगी
     paramaḥ | the highest | परम श्रेष्ठ
@@ -737,9 +737,9 @@
     - योऽयं योगस्त्वया प्रोक्तः साम्येन मधुसूदन
     - एतस्याहं न पश्यामि चञ्चलत्वात्स्थितिं स्थिराम्
   en: >-
-    This yoga that you have taught as evenness of mind, Madhusudana: because of restlessness, I do not see how it can stand firm.
+    You have taught this yoga as evenness of mind, Madhusudana, but because of restlessness I do not see how it can stand firm.
   hi: >-
-    हे मधुसूदन, आपने समता के रूप में जो यह योग बताया है, चंचलता के कारण मुझे इसकी स्थिर स्थिति दिखाई नहीं देती।
+    हे मधुसूदन, आपने समता के रूप में जो यह योग बताया है, चंचलता के कारण मुझे यह स्थिर टिकता दिखाई नहीं देता।
   words: |
     yaḥ | which | जो
     ayam | this | यह
@@ -762,7 +762,7 @@
     - चञ्चलं हि मनः कृष्ण प्रमाथि बलवद्दृढम्
     - तस्याहं निग्रहं मन्ये वायोरिव सुदुष्करम्
   en: >-
-    For the mind is restless, Krishna, turbulent, strong and stubborn. I think it as hard to hold back as the wind.
+    For the mind is restless, Krishna, turbulent, strong and stubborn. To hold it back seems to me very hard, like holding back the wind.
   hi: >-
     क्योंकि हे कृष्ण, मन चंचल है, मथ डालने वाला, बलवान और हठी है। उसे वश में करना मैं वायु को रोकने के समान अत्यंत कठिन मानता हूँ।
   words: |
@@ -998,7 +998,7 @@
   en: >-
     For by that same former practice he is carried along, even in spite of himself. Even one who only wishes to know yoga passes beyond the word of the Veda.
   hi: >-
-    क्योंकि उसी पहले के अभ्यास से वह विवश-सा होकर भी खिंचा चला जाता है। योग को जानने की इच्छा रखने वाला भी वेदरूप शब्दब्रह्म को पार कर जाता है।
+    क्योंकि उसी पहले के अभ्यास से वह न चाहते हुए भी खिंचा चला जाता है। योग को जानने की इच्छा रखने वाला भी वेदरूप शब्दब्रह्म को पार कर जाता है।
   words: |
     pūrva-abhyāsena | by former practice | पहले के अभ्यास से
     tena | by that | उस
