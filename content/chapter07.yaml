@@ -54,19 +54,19 @@
     - मनुष्याणां सहस्रेषु कश्चिद्यतति सिद्धये
     - यततामपि सिद्धानां कश्चिन्मां वेत्ति तत्त्वतः
   en: >-
-    Among thousands of people, scarcely one strives for perfection; and even among those who strive and are perfected, scarcely one knows me as I truly am.
+    Out of thousands of people, perhaps one makes the effort to reach perfection. Even among those who make that effort and are perfected, perhaps one knows me as I truly am.
   hi: >-
     हज़ारों मनुष्यों में कोई एक सिद्धि के लिए प्रयत्न करता है, और प्रयत्न करने वाले सिद्धों में भी कोई एक ही मुझे तत्त्व से जानता है।
   words: |
     manuṣyāṇām | of people | मनुष्यों के
     sahasreṣu | among thousands | हज़ारों में
-    kaścit | scarcely one | कोई एक
+    kaścit | perhaps one | कोई एक
     yatati | strives | प्रयत्न करता है
     siddhaye | for perfection | सिद्धि के लिए
     yatatām | among those who strive | प्रयत्न करने वालों में
     api | even | भी
     siddhānām | among the perfected | सिद्धों में
-    kaścit | scarcely one | कोई एक
+    kaścit | perhaps one | कोई एक
     mām | me | मुझे
     vetti | knows | जानता है
     tattvataḥ | in truth | तत्त्व से
@@ -104,7 +104,7 @@
     - अपरेयमितस्त्वन्यां प्रकृतिं विद्धि मे पराम्
     - जीवभूतां महाबाहो ययेदं धार्यते जगत्
   en: >-
-    This is the lower. But know my other nature, mighty-armed one, higher than this, which is the living soul and by which this world is upheld.
+    This is my lower nature. But know my other, higher nature, mighty-armed one, which is the living soul and by which this world is upheld.
   hi: >-
     यह तो अपरा प्रकृति है। हे महाबाहु, इससे भिन्न मेरी जीवरूप परा प्रकृति को जानो, जिसने इस जगत को धारण कर रखा है।
   words: |
@@ -130,9 +130,9 @@
     - एतद्योनीनि भूतानि सर्वाणीत्युपधारय
     - अहं कृत्स्नस्य जगतः प्रभवः प्रलयस्तथा
   en: >-
-    Understand that all beings have their source in these. I am the origin of the whole world, and its dissolution too.
+    Understand that all beings have their source in these two natures. I am the origin of the whole world, and its dissolution too.
   hi: >-
-    यह समझ लो कि सब प्राणी इन्हीं से उत्पन्न होते हैं। मैं ही संपूर्ण जगत की उत्पत्ति और प्रलय हूँ।
+    यह समझ लो कि सब प्राणी इन्हीं दोनों प्रकृतियों से उत्पन्न होते हैं। मैं संपूर्ण जगत का उद्गम हूँ और उसका प्रलय भी।
   words: |
     etat-yonīni | having these as their source | इनसे उत्पन्न होने वाले
     bhūtāni | beings | प्राणी
@@ -152,7 +152,7 @@
     - मत्तः परतरं नान्यत्किञ्चिदस्ति धनञ्जय
     - मयि सर्वमिदं प्रोतं सूत्रे मणिगणा इव
   en: >-
-    There is nothing else higher than me, Dhananjaya. All this is strung on me like rows of gems on a thread.
+    Nothing else stands higher than me, Dhananjaya. As clusters of gems are held on one thread, so all this is strung on me.
   hi: >-
     हे धनंजय, मुझसे बढ़कर और कुछ भी नहीं है। यह सब मुझमें वैसे ही पिरोया हुआ है, जैसे धागे में मणियाँ।
   words: |
@@ -168,7 +168,7 @@
     idam | this | यह
     protam | is strung | पिरोया हुआ है
     sūtre | on a thread | धागे में
-    maṇi-gaṇāḥ | rows of gems | मणियों के समूह
+    maṇi-gaṇāḥ | clusters of gems | मणियों के समूह
     iva | like | जैसे
 
 - verse: 8
@@ -249,7 +249,7 @@
     - बलं बलवतां चाहं कामरागविवर्जितम्
     - धर्माविरुद्धो भूतेषु कामोऽस्मि भरतर्षभ
   en: >-
-    And I am the strength of the strong that is free from desire and attraction. In beings I am the desire that does not go against dharma, best of the Bharatas.
+    And in the strong I am the strength that is free from desire and attraction. In beings I am the desire that does not go against dharma, best of the Bharatas.
   hi: >-
     हे भरतश्रेष्ठ, मैं बलवानों का वह बल हूँ जो कामना और राग से रहित है, और प्राणियों में वह कामना हूँ जो धर्म के विरुद्ध नहीं है।
   words: |
@@ -303,7 +303,7 @@
   en: >-
     Deluded by these three states made of the gunas, this whole world does not recognise me, who am beyond them and changeless.
   hi: >-
-    गुणों से बने इन तीन भावों से मोहित यह सारा जगत मुझे नहीं पहचानता, जो इनसे परे और अविनाशी हूँ।
+    गुणों से बने इन तीन भावों से मोहित यह सारा जगत इनसे परे रहने वाले मुझ अविनाशी को नहीं पहचानता।
   words: |
     tribhiḥ | by three | तीन
     guṇa-mayaiḥ | made of the gunas | गुणों से बने
@@ -374,9 +374,9 @@
     - चतुर्विधा भजन्ते मां जनाः सुकृतिनोऽर्जुन
     - आर्तो जिज्ञासुरर्थार्थी ज्ञानी च भरतर्षभ
   en: >-
-    Four kinds of people who do good worship me, Arjuna: the one in distress, the seeker of knowledge, the seeker of wealth, and the one who knows, best of the Bharatas.
+    Four kinds of virtuous people worship me, Arjuna: the one in distress, the seeker of knowledge, the seeker of wealth, and the one who knows, best of the Bharatas.
   hi: >-
-    हे भरतश्रेष्ठ अर्जुन, चार प्रकार के सत्कर्मी लोग मुझे भजते हैं: दुखी, जिज्ञासु, धन चाहने वाला और ज्ञानी।
+    हे भरतश्रेष्ठ अर्जुन, चार प्रकार के सत्कर्मी लोग मुझे भजते हैं: दुःखी, जिज्ञासु, धन चाहने वाला और ज्ञानी।
   words: |
     catuḥ-vidhāḥ | of four kinds | चार प्रकार के
     bhajante | worship | भजते हैं
@@ -384,7 +384,7 @@
     janāḥ | people | लोग
     sukṛtinaḥ | who do good | सत्कर्म करने वाले
     arjuna | O Arjuna | हे अर्जुन
-    ārtaḥ | the one in distress | दुखी
+    ārtaḥ | the one in distress | दुःखी
     jijñāsuḥ | the seeker of knowledge | जानने का इच्छुक
     artha-arthī | the seeker of wealth | धन चाहने वाला
     jñānī | the one who knows | ज्ञानी
@@ -424,7 +424,7 @@
   en: >-
     All these are noble, but the one who knows I regard as my very Self. For with a steadfast mind he is established in me alone, the unsurpassed goal.
   hi: >-
-    ये सभी उदार हैं, परंतु ज्ञानी तो मेरी आत्मा ही है, ऐसा मेरा मत है; क्योंकि वह योगयुक्त मन से मुझमें ही स्थित है, जो सर्वोत्तम गति हूँ।
+    ये सभी उदार हैं, परंतु ज्ञानी तो मेरी आत्मा ही है, ऐसा मेरा मत है; क्योंकि वह योगयुक्त मन से मुझे ही सर्वोत्तम गति मानकर मुझमें स्थित है।
   words: |
     udārāḥ | noble | उदार
     sarve | all | सब
@@ -474,7 +474,7 @@
     - कामैस्तैस्तैर्हृतज्ञानाः प्रपद्यन्तेऽन्यदेवताः
     - तं तं नियममास्थाय प्रकृत्या नियताः स्वया
   en: >-
-    Those whose knowledge is carried off by this desire or that take refuge in other gods, following this observance or that, ruled by their own nature.
+    Those whose knowledge is carried off by one desire or another take refuge in other gods. Ruled by their own nature, they follow one observance or another.
   hi: >-
     तरह-तरह की कामनाओं ने जिनका ज्ञान हर लिया है, वे अपने स्वभाव के वश होकर, तरह-तरह के नियम अपनाकर दूसरे देवताओं की शरण लेते हैं।
   words: |
@@ -498,7 +498,7 @@
     - यो यो यां यां तनुं भक्तः श्रद्धयार्चितुमिच्छति
     - तस्य तस्याचलां श्रद्धां तामेव विदधाम्यहम्
   en: >-
-    Whatever form any devotee wishes to worship with faith, in each of them I make that very faith unwavering.
+    Whoever the devotee, and whatever the form he wishes to worship with faith, I make that very faith of his unwavering.
   hi: >-
     जो-जो भक्त जिस-जिस रूप को श्रद्धा से पूजना चाहता है, उस-उस भक्त की उसी श्रद्धा को मैं अचल कर देता हूँ।
   words: |
@@ -526,7 +526,7 @@
     - स तया श्रद्धया युक्तस्तस्याराधनमीहते
     - लभते च ततः कामान्मयैव विहितान्हि तान्
   en: >-
-    Joined with that faith, he seeks to worship that form, and from it he gains his desires, which are in truth granted by me alone.
+    Holding that faith, he seeks to worship that form, and from it he gains the things he desires, which are in truth granted by me alone.
   hi: >-
     वह उस श्रद्धा से युक्त होकर उस रूप की आराधना में लगता है और उससे वे इच्छित भोग पाता है, जो वास्तव में मेरे ही द्वारा नियत किए गए हैं।
   words: |
@@ -578,7 +578,7 @@
     - अव्यक्तं व्यक्तिमापन्नं मन्यन्ते मामबुद्धयः
     - परं भावमजानन्तो ममाव्ययमनुत्तमम्
   en: >-
-    Those without understanding think of me as the unmanifest that has become manifest, not knowing my higher being, which is changeless and unsurpassed.
+    Those without understanding think that I, the unmanifest, have become manifest. They do not know my higher being, which is changeless and unsurpassed.
   hi: >-
     मेरे अविनाशी और सर्वोत्तम परम भाव को न जानते हुए बुद्धिहीन लोग मुझ अव्यक्त को व्यक्त रूप में आया हुआ मानते हैं।
   words: |
@@ -627,7 +627,7 @@
   en: >-
     I know the beings that have passed away, Arjuna, those that now exist and those that are yet to be, but no one knows me.
   hi: >-
-    हे अर्जुन, जो प्राणी बीत चुके हैं, जो अभी हैं और जो आगे होंगे, उन्हें मैं जानता हूँ; परंतु मुझे कोई नहीं जानता।
+    हे अर्जुन, जो प्राणी पहले हो चुके हैं, जो अभी हैं और जो आगे होंगे, उन्हें मैं जानता हूँ; परंतु मुझे कोई नहीं जानता।
   words: |
     veda | know | जानता हूँ
     aham | I | मैं
@@ -718,7 +718,7 @@
   en: >-
     Those who know me together with the principle of beings, the principle of the gods and the principle of sacrifice, their minds steadfast in yoga, know me even at the hour of death.
   hi: >-
-    जो मुझे अधिभूत, अधिदैव और अधियज्ञ के सहित जानते हैं, वे योगयुक्त चित्त वाले अंतकाल में भी मुझे जानते हैं।
+    जो मुझे अधिभूत, अधिदैव और अधियज्ञ सहित जानते हैं, वे योगयुक्त चित्त वाले लोग अंतकाल में भी मुझे जानते हैं।
   words: |
     sa-adhibhūta-adhidaivam | with the principles of beings and gods | अधिभूत और अधिदैव सहित
     mām | me | मुझे
