@@ -197,14 +197,14 @@
     - कविं पुराणमनुशासितारमणोरणीयांसमनुस्मरेद्यः
     - सर्वस्य धातारमचिन्त्यरूपमादित्यवर्णं तमसः परस्तात्
   en: >-
-    One may keep in remembrance him who is all-knowing and ancient, the ruler, subtler than the subtlest, the sustainer of all, whose form is beyond thought, who shines like the sun beyond the darkness.
+    Suppose a person keeps remembering him who is all-knowing and ancient, the ruler, subtler than the subtle, the sustainer of all, whose form is beyond thought, who shines like the sun beyond the darkness.
   hi: >-
-    जो सर्वज्ञ, पुरातन, सबका शासक, सूक्ष्म से भी सूक्ष्म, सबको धारण करने वाला, अचिंत्य रूप वाला, सूर्य के समान प्रकाशमान और अंधकार से परे है, उसका मनुष्य निरंतर स्मरण करे।
+    मान लो, कोई मनुष्य उसका निरंतर स्मरण करता है जो सर्वज्ञ, पुरातन, शासक, सूक्ष्म से भी सूक्ष्म, सबको धारण करने वाला, अचिंत्य रूप वाला, सूर्य के समान प्रकाशमान और अंधकार से परे है।
   words: |
     kavim | the all-knowing one | सर्वज्ञ को
     purāṇam | the ancient one | पुरातन को
     anuśāsitāram | the ruler | शासक को
-    aṇoḥ | than the subtlest | सूक्ष्म से
+    aṇoḥ | than the subtle | सूक्ष्म से
     aṇīyāṃsam | subtler | अधिक सूक्ष्म को
     anusmaret | keeps in remembrance | निरंतर स्मरण करे
     yaḥ | whoever | जो
@@ -279,9 +279,9 @@
     - सर्वद्वाराणि संयम्य मनो हृदि निरुध्य च
     - मूर्ध्न्याधायात्मनः प्राणमास्थितो योगधारणाम्
   en: >-
-    Closing all the gates of the body, holding the mind in the heart and placing his life breath in the head, he is established in the concentration of yoga.
+    Closing all the gates of the body, holding the mind in the heart and placing his life breath in the head, a person is established in the concentration of yoga.
   hi: >-
-    शरीर के सब द्वारों को वश में करके, मन को हृदय में रोककर और अपने प्राण को मस्तक में स्थापित करके वह योग की धारणा में स्थित होता है।
+    शरीर के सब द्वारों को वश में करके, मन को हृदय में रोककर और अपने प्राण को मस्तक में स्थापित करके मनुष्य योग की धारणा में स्थित होता है।
   words: |
     sarva-dvārāṇi | all the gates | सब द्वारों को
     saṃyamya | having closed | वश में करके
@@ -304,7 +304,7 @@
   en: >-
     Whoever departs, leaving the body, while uttering Om, the one syllable that is Brahman, and remembering me, reaches the highest goal.
   hi: >-
-    जो “ओम्” इस एक अक्षररूप ब्रह्म का उच्चारण करता हुआ और मेरा स्मरण करता हुआ शरीर छोड़कर जाता है, वह परम गति को प्राप्त होता है।
+    जो एक अक्षर वाले ब्रह्म “ओम्” का उच्चारण और मेरा स्मरण करते हुए देह छोड़कर जाता है, उसे परम गति मिलती है।
   words: |
     om | Om | ओम्
     iti | thus | इस
@@ -353,12 +353,12 @@
   en: >-
     Having come to me, great souls do not undergo rebirth, that fleeting home of sorrow; they have reached the highest perfection.
   hi: >-
-    परम सिद्धि को पहुँचे हुए महात्मा मुझे पाकर उस पुनर्जन्म को प्राप्त नहीं होते, जो दुखों का घर और अनित्य है।
+    परम सिद्धि को पहुँचे हुए महात्मा मुझे पाकर उस पुनर्जन्म को प्राप्त नहीं होते, जो दुःखों का घर और अनित्य है।
   words: |
     mām | to me | मुझे
     upetya | having come | पाकर
     punaḥ-janma | rebirth | पुनर्जन्म को
-    duḥkha-ālayam | the home of sorrow | दुखों के घर
+    duḥkha-ālayam | the home of sorrow | दुःखों के घर
     aśāśvatam | fleeting | अनित्य
     na | not | नहीं
     āpnuvanti | undergo | प्राप्त होते हैं
@@ -380,7 +380,7 @@
     ā | up to | तक
     brahma-bhuvanāt | the realm of Brahma | ब्रह्मा के लोक
     lokāḥ | the worlds | सब लोक
-    punaḥ-āvartinaḥ | subject to return | फिर लौटाने वाले
+    punaḥ-āvartinaḥ | subject to return | जहाँ से लौटना पड़ता है
     arjuna | O Arjuna | हे अर्जुन
     mām | to me | मुझे
     upetya | having come | पाकर
@@ -440,7 +440,7 @@
   en: >-
     This same multitude of beings, coming to be again and again, dissolves helplessly at the coming of night, Partha, and arises at the coming of day.
   hi: >-
-    हे पार्थ, प्राणियों का वही यह समुदाय बार-बार उत्पन्न होकर रात के आने पर विवश होकर लीन हो जाता है, और दिन के आने पर फिर उत्पन्न होता है।
+    हे पार्थ, प्राणियों का यही समुदाय बार-बार जन्म लेता है; रात के आने पर यह विवश होकर लीन हो जाता है और दिन के आने पर फिर उत्पन्न होता है।
   words: |
     bhūta-grāmaḥ | the multitude of beings | प्राणियों का समुदाय
     saḥ | that | वह
@@ -660,9 +660,9 @@
     - वेदेषु यज्ञेषु तपःसु चैव दानेषु यत्पुण्यफलं प्रदिष्टम्
     - अत्येति तत्सर्वमिदं विदित्वा योगी परं स्थानमुपैति चाद्यम्
   en: >-
-    Whatever fruit of merit is promised for the Vedas, for sacrifices, for austerities and for giving, the yogi who knows this passes beyond it all, and reaches the supreme and primal abode.
+    Whatever fruit of merit is said to lie in the Vedas, in sacrifices, in austerities and in giving, the yogi who knows this passes beyond it all, and reaches the supreme and primal abode.
   hi: >-
-    वेदों, यज्ञों, तपों और दानों में जो पुण्यफल बताया गया है, योगी इसे जानकर उस सबको पार कर जाता है और आदि परम स्थान को प्राप्त होता है।
+    वेदों, यज्ञों, तपों और दानों में जो पुण्यफल बताया गया है, योगी इसे जानकर उस सबको पार कर जाता है और उस परम स्थान को पाता है जो सबका आदि है।
   words: |
     vedeṣu | in the Vedas | वेदों में
     yajñeṣu | in sacrifices | यज्ञों में
@@ -672,7 +672,7 @@
     dāneṣu | in acts of giving | दानों में
     yat | whatever | जो
     puṇya-phalam | fruit of merit | पुण्य का फल
-    pradiṣṭam | is promised | बताया गया है
+    pradiṣṭam | is declared | बताया गया है
     atyeti | passes beyond | पार कर जाता है
     tat | that | उस
     sarvam | all | सबको
