@@ -6,7 +6,7 @@
   en: >-
     To you, who do not find fault, I will now tell this deepest secret: knowledge together with realisation. Knowing it, you will be freed from evil.
   hi: >-
-    तुम दोष नहीं ढूँढ़ते, इसलिए अब मैं तुम्हें यह परम गोपनीय ज्ञान विज्ञान सहित बताऊँगा, जिसे जानकर तुम अशुभ से मुक्त हो जाओगे।
+    तुम दोष नहीं ढूँढ़ते; अब मैं तुम्हें विज्ञान सहित यह परम गोपनीय ज्ञान बताऊँगा, जिसे जानकर तुम अशुभ से मुक्त हो जाओगे।
   words: |
     idam | this | यह
     tu | now | अब
@@ -232,7 +232,7 @@
   en: >-
     The deluded look down on me when I take a human body, not knowing my higher being as the great Lord of beings.
   hi: >-
-    मूढ़ लोग प्राणियों के महान ईश्वररूप मेरे परम भाव को न जानते हुए, मनुष्य का शरीर धारण करने पर मेरा अनादर करते हैं।
+    जब मैं मनुष्य का शरीर धारण करता हूँ, तब मूढ़ लोग मुझे तुच्छ समझते हैं। वे मेरे इस परम भाव को नहीं जानते कि मैं प्राणियों का महान ईश्वर हूँ।
   words: |
     avajānanti | look down on | तुच्छ समझते हैं
     mām | me | मुझे
@@ -320,9 +320,9 @@
     - ज्ञानयज्ञेन चाप्यन्ये यजन्तो मामुपासते
     - एकत्वेन पृथक्त्वेन बहुधा विश्वतोमुखम्
   en: >-
-    And others, offering the sacrifice of knowledge, also worship me: as one, as distinct, and in many ways, as the one who faces every direction.
+    And others, offering the sacrifice of knowledge, also worship me, whose faces are on all sides: as one, as distinct, and in many ways.
   hi: >-
-    और दूसरे लोग भी ज्ञानयज्ञ से पूजन करते हुए, मुझ सब ओर मुख वाले की एकत्व भाव से, पृथक भाव से और अनेक प्रकार से उपासना करते हैं।
+    और दूसरे लोग भी ज्ञानयज्ञ से पूजन करते हुए मुझे, जिसके मुख सब ओर हैं, एक मानकर, पृथक मानकर और अनेक प्रकार से भजते हैं।
   words: |
     jñāna-yajñena | with the sacrifice of knowledge | ज्ञानयज्ञ से
     ca | and | और
@@ -523,9 +523,9 @@
     - येऽप्यन्यदेवता भक्ता यजन्ते श्रद्धयान्विताः
     - तेऽपि मामेव कौन्तेय यजन्त्यविधिपूर्वकम्
   en: >-
-    Even devotees who worship other gods, filled with faith, are also worshipping me alone, son of Kunti, though not in the prescribed way.
+    Even those devotees who worship other gods, filled with faith, are worshipping none but me, son of Kunti, though not in the prescribed way.
   hi: >-
-    हे कुंतीपुत्र, जो भक्त श्रद्धा से युक्त होकर दूसरे देवताओं को भी पूजते हैं, वे भी मुझे ही पूजते हैं, पर विधि के अनुसार नहीं।
+    हे कुंतीपुत्र, जो भक्त श्रद्धा से युक्त होकर दूसरे देवताओं को पूजते हैं, वे भी मुझे ही पूजते हैं, पर विधि के अनुसार नहीं।
   words: |
     ye | those who | जो
     api | even | भी
@@ -577,14 +577,14 @@
   en: >-
     Those vowed to the gods go to the gods; those vowed to the ancestors go to the ancestors. Those who worship spirits go to the spirits, and those who worship me come to me.
   hi: >-
-    देवताओं का व्रत रखने वाले देवताओं को पाते हैं, पितरों का व्रत रखने वाले पितरों को पाते हैं, भूतों को पूजने वाले भूतों को पाते हैं, और मुझे पूजने वाले मुझे पाते हैं।
+    देवताओं में निष्ठा रखने वाले देवताओं को पाते हैं, पितरों में निष्ठा रखने वाले पितरों को पाते हैं, भूतों को पूजने वाले भूतों को पाते हैं, और मुझे पूजने वाले मुझे पाते हैं।
   words: |
     yānti | go | पाते हैं
-    deva-vratāḥ | those vowed to the gods | देवताओं का व्रत रखने वाले
+    deva-vratāḥ | those vowed to the gods | देवताओं में निष्ठा रखने वाले
     devān | to the gods | देवताओं को
     pitṝn | to the ancestors | पितरों को
     yānti | go | पाते हैं
-    pitṛ-vratāḥ | those vowed to the ancestors | पितरों का व्रत रखने वाले
+    pitṛ-vratāḥ | those vowed to the ancestors | पितरों में निष्ठा रखने वाले
     bhūtāni | to the spirits | भूतों को
     yānti | go | पाते हैं
     bhūta-ijyāḥ | those who worship spirits | भूतों को पूजने वाले
@@ -601,7 +601,7 @@
   en: >-
     If anyone offers me a leaf, a flower, a fruit or water with devotion, I accept that gift, brought in devotion by one whose heart is pure.
   hi: >-
-    जो मुझे भक्ति से पत्ता, फूल, फल या जल अर्पित करता है, उस शुद्ध मन वाले की भक्ति से लाई हुई वह भेंट मैं ग्रहण करता हूँ।
+    जो मुझे भक्ति से पत्ता, फूल, फल या जल अर्पित करता है, उस शुद्ध मन वाले मनुष्य की वह भक्तिभरी भेंट मैं ग्रहण करता हूँ।
   words: |
     patram | a leaf | पत्ता
     puṣpam | a flower | फूल
@@ -650,7 +650,7 @@
   en: >-
     In this way you will be freed from the bonds of action, with their good and bad fruits. With your mind steadfast in the yoga of renunciation, you will be liberated and come to me.
   hi: >-
-    इस प्रकार तुम शुभ और अशुभ फल देने वाले कर्मबंधनों से छूट जाओगे। संन्यासयोग से युक्त मन वाले तुम मुक्त होकर मुझे प्राप्त करोगे।
+    इस प्रकार तुम शुभ और अशुभ फल देने वाले कर्मबंधनों से छूट जाओगे। मन को संन्यासयोग में स्थिर करके तुम मुक्त होगे और मुझे प्राप्त करोगे।
   words: |
     śubha-aśubha-phalaiḥ | with good and bad fruits | शुभ और अशुभ फल वाले
     evam | in this way | इस प्रकार
@@ -746,9 +746,9 @@
     - मां हि पार्थ व्यपाश्रित्य येऽपि स्युः पापयोनयः
     - स्त्रियो वैश्यास्तथा शूद्रास्तेऽपि यान्ति परां गतिम्
   en: >-
-    For by taking refuge in me, Partha, even those who may be of sinful birth, and women, Vaishyas and Shudras, all reach the highest goal too.
+    For even those who may be of sinful birth, Partha, and women, vaishyas and shudras: they too reach the highest goal by taking refuge in me.
   hi: >-
-    क्योंकि हे पार्थ, जो पापयोनि वाले भी हों, तथा स्त्रियाँ, वैश्य और शूद्र, वे भी मेरी शरण लेकर परम गति को पाते हैं।
+    क्योंकि हे पार्थ, पापयोनि में जन्मे लोग हों या स्त्रियाँ, वैश्य और शूद्र, वे भी मेरी शरण लेकर परम गति पाते हैं।
   words: |
     mām | in me | मेरी
     hi | for | क्योंकि
@@ -759,9 +759,9 @@
     syuḥ | may be | हों
     pāpa-yonayaḥ | of sinful birth | पापयोनि वाले
     striyaḥ | women | स्त्रियाँ
-    vaiśyāḥ | Vaishyas | वैश्य
+    vaiśyāḥ | vaishyas | वैश्य
     tathā | and | तथा
-    śūdrāḥ | Shudras | शूद्र
+    śūdrāḥ | shudras | शूद्र
     te | they | वे
     api | too | भी
     yānti | reach | पाते हैं
@@ -774,13 +774,13 @@
     - किं पुनर्ब्राह्मणाः पुण्या भक्ता राजर्षयस्तथा
     - अनित्यमसुखं लोकमिमं प्राप्य भजस्व माम्
   en: >-
-    How much more, then, holy Brahmins and devoted royal seers! Having come into this fleeting, joyless world, worship me.
+    How much more is this so of holy brahmins and devoted royal seers! Having come into this fleeting, joyless world, worship me.
   hi: >-
     फिर पुण्यात्मा ब्राह्मणों और भक्त राजर्षियों का तो कहना ही क्या! इस अनित्य और सुखरहित लोक को पाकर तुम मुझे भजो।
   words: |
     kim | how much more | कहना ही क्या
     punaḥ | then | फिर
-    brāhmaṇāḥ | Brahmins | ब्राह्मण
+    brāhmaṇāḥ | brahmins | ब्राह्मण
     puṇyāḥ | holy | पुण्यात्मा
     bhaktāḥ | devoted | भक्त
     rāja-ṛṣayaḥ | royal seers | राजर्षि
