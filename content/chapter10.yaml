@@ -9,7 +9,7 @@
     हे महाबाहु, एक बार फिर मेरा परम वचन सुनो। तुम इससे प्रसन्न होते हो, और मैं तुम्हारे हित की इच्छा से इसे तुमसे कहूँगा।
   words: |
     bhūyaḥ | again | फिर
-    eva | yet | भी
+    eva | indeed | ही
     mahā-bāho | O mighty-armed one (Arjuna) | हे महाबाहु (अर्जुन)
     śṛṇu | hear | सुनो
     me | my | मेरा
@@ -76,9 +76,9 @@
     - बुद्धिर्ज्ञानमसम्मोहः क्षमा सत्यं दमः शमः
     - सुखं दुःखं भवोऽभावो भयं चाभयमेव च
   en: >-
-    Understanding, knowledge, freedom from delusion, forgiveness, truthfulness, restraint of the senses, calm of mind, pleasure and pain, arising and passing away, fear and also fearlessness;
+    There is understanding, knowledge and freedom from delusion; forgiveness, truthfulness, restraint of the senses and calm of mind; pleasure and pain, arising and passing away, fear and also fearlessness.
   hi: >-
-    बुद्धि, ज्ञान, मोह का न होना, क्षमा, सत्य, इंद्रियों का संयम, मन की शांति, सुख और दुःख, उत्पत्ति और विनाश, भय और अभय भी;
+    बुद्धि है, ज्ञान है, मोह से मुक्ति है; क्षमा है, सत्य है, इंद्रियों का संयम और मन की शांति है; सुख और दुःख, उत्पत्ति और विनाश, भय और अभय भी हैं।
   words: |
     buddhiḥ | understanding | बुद्धि
     jñānam | knowledge | ज्ञान
@@ -105,7 +105,7 @@
   en: >-
     Non-violence, evenness of mind, contentment, austerity, giving, fame and disgrace: these various states of beings arise from me alone.
   hi: >-
-    अहिंसा, समता, संतोष, तप, दान, यश और अपयश: प्राणियों के ये भिन्न-भिन्न भाव मुझसे ही उत्पन्न होते हैं।
+    अहिंसा, समता, संतोष, तप, दान, यश और अपयश, प्राणियों के ये भिन्न-भिन्न भाव मुझसे ही उत्पन्न होते हैं।
   words: |
     ahiṃsā | non-violence | अहिंसा
     samatā | evenness of mind | समता
@@ -127,14 +127,14 @@
     - महर्षयः सप्त पूर्वे चत्वारो मनवस्तथा
     - मद्भावा मानसा जाता येषां लोक इमाः प्रजाः
   en: >-
-    The seven great seers, the four of old and also the Manus share in my being and were born of my mind. These creatures in the world are their offspring.
+    The seven great seers of old, and also the four Manus, share in my being and were born of my mind. These creatures in the world are their offspring.
   hi: >-
-    सात महर्षि, पूर्वकाल के चार तथा मनु, ये मेरे भाव वाले हैं और मेरे मन से उत्पन्न हुए हैं। संसार में ये प्रजाएँ उन्हीं की संतान हैं।
+    पूर्वकाल के सात महर्षि तथा चार मनु मेरे भाव वाले हैं और मेरे मन से उत्पन्न हुए हैं। संसार में ये प्रजाएँ उन्हीं की संतान हैं।
   words: |
     mahā-ṛṣayaḥ | the great seers | महर्षि
     sapta | seven | सात
     pūrve | of old | पूर्वकाल के
-    catvāraḥ | the four | चार
+    catvāraḥ | four | चार
     manavaḥ | the Manus | मनु
     tathā | and also | तथा
     mat-bhāvāḥ | sharing in my being | मेरे भाव वाले
@@ -202,7 +202,7 @@
   en: >-
     With their thoughts on me and their lives given to me, helping one another to understand and always speaking of me, they are content and they rejoice.
   hi: >-
-    मुझमें चित्त लगाए और मुझे प्राण अर्पित किए हुए वे एक-दूसरे को बोध कराते हुए और सदा मेरी चर्चा करते हुए संतुष्ट रहते हैं और आनंद पाते हैं।
+    उनका चित्त मुझमें लगा है और उनके प्राण मुझे अर्पित हैं। वे एक-दूसरे को बोध कराते और सदा मेरी चर्चा करते हुए संतुष्ट रहते हैं और आनंद पाते हैं।
   words: |
     mat-cittāḥ | with thoughts on me | मुझमें चित्त लगाए हुए
     mat-gata-prāṇāḥ | with lives given to me | मुझे प्राण अर्पित किए हुए
@@ -247,7 +247,7 @@
   en: >-
     Out of compassion for them, I dwell within their own being and dispel the darkness born of ignorance with the shining lamp of knowledge.
   hi: >-
-    उन्हीं पर कृपा करने के लिए मैं उनके अंतःकरण में स्थित होकर, ज्ञान के प्रकाशमय दीपक से अज्ञान से उत्पन्न अंधकार को मिटा देता हूँ।
+    उन्हीं पर कृपा करने के लिए मैं उनके भीतर रहकर, अज्ञान से उपजे अंधकार को ज्ञान के जगमगाते दीपक से मिटा देता हूँ।
   words: |
     teṣām | for them | उन पर
     eva | indeed | ही
@@ -266,9 +266,9 @@
     - परं ब्रह्म परं धाम पवित्रं परमं भवान्
     - पुरुषं शाश्वतं दिव्यमादिदेवमजं विभुम्
   en: >-
-    You are the supreme Brahman, the supreme abode, the supreme purifier. The eternal, divine Person, the first of the gods, unborn and all-pervading:
+    You are the supreme Brahman, the supreme abode, the supreme purifier. You are called the eternal, divine Person, the first God, unborn and all-pervading.
   hi: >-
-    आप परम ब्रह्म, परम धाम और परम पवित्र हैं। शाश्वत दिव्य पुरुष, आदिदेव, अजन्मा और सर्वव्यापी:
+    आप परम ब्रह्म, परम धाम और परम पवित्र हैं। आपको शाश्वत दिव्य पुरुष, आदिदेव, अजन्मा और सर्वव्यापी कहा जाता है।
   words: |
     param | the supreme | परम
     brahma | Brahman | ब्रह्म
@@ -280,7 +280,7 @@
     puruṣam | the Person | पुरुष
     śāśvatam | eternal | शाश्वत
     divyam | divine | दिव्य
-    ādi-devam | the first of the gods | आदिदेव
+    ādi-devam | the first God | आदिदेव
     ajam | unborn | अजन्मा
     vibhum | all-pervading | सर्वव्यापी
 
@@ -290,7 +290,7 @@
     - आहुस्त्वामृषयः सर्वे देवर्षिर्नारदस्तथा
     - असितो देवलो व्यासः स्वयं चैव ब्रवीषि मे
   en: >-
-    So all the seers call you, as do the divine seer Narada, and Asita, Devala and Vyasa. And you yourself tell me so.
+    All the seers say this of you, as do the divine seer Narada, and Asita, Devala and Vyasa. And you yourself tell me so.
   hi: >-
     सब ऋषि, देवर्षि नारद तथा असित, देवल और व्यास आपको ऐसा कहते हैं, और आप स्वयं भी मुझसे यही कहते हैं।
   words: |
@@ -366,15 +366,15 @@
     - वक्तुमर्हस्यशेषेण दिव्या ह्यात्मविभूतयः
     - याभिर्विभूतिभिर्लोकानिमांस्त्वं व्याप्य तिष्ठसि
   en: >-
-    Please tell me of your glories, leaving nothing out, for they are divine: the glories by which you pervade these worlds and abide in them.
+    Please tell me of your divine glories, leaving nothing out: the glories by which you pervade these worlds and abide in them.
   hi: >-
-    जिन विभूतियों से आप इन लोकों को व्याप्त करके स्थित हैं, उन्हें पूरी तरह बताने की कृपा करें, क्योंकि आपकी अपनी विभूतियाँ दिव्य हैं।
+    अपनी जिन दिव्य विभूतियों से आप इन लोकों को व्याप्त करके स्थित हैं, उन्हें पूरी तरह बताने की कृपा करें।
   words: |
     vaktum | to tell | बताने की
     arhasi | be pleased | कृपा करें
     aśeṣeṇa | leaving nothing out | पूरी तरह
     divyāḥ | divine | दिव्य
-    hi | for | क्योंकि
+    hi | indeed | सचमुच
     ātma-vibhūtayaḥ | your own glories | आपकी अपनी विभूतियाँ
     yābhiḥ | by which | जिन
     vibhūtibhiḥ | by glories | विभूतियों से
@@ -442,7 +442,7 @@
     - हन्त ते कथयिष्यामि दिव्या ह्यात्मविभूतयः
     - प्राधान्यतः कुरुश्रेष्ठ नास्त्यन्तो विस्तरस्य मे
   en: >-
-    Very well, I will tell you of my glories, for they are divine; but only the chief ones, best of the Kurus. There is no end to my extent.
+    Very well, I will tell you of my divine glories, but only the chief ones, best of the Kurus, for my extent has no end.
   hi: >-
     अच्छा, हे कुरुश्रेष्ठ, मैं तुम्हें अपनी दिव्य विभूतियों में से मुख्य-मुख्य बताऊँगा, क्योंकि मेरे विस्तार का अंत नहीं है।
   words: |
@@ -492,7 +492,7 @@
   en: >-
     Among the Adityas I am Vishnu; among lights, the radiant sun. Among the Maruts I am Marichi; among the stars I am the moon.
   hi: >-
-    मैं आदित्यों में विष्णु और ज्योतियों में किरणों वाला सूर्य हूँ। मैं मरुतों में मरीचि और नक्षत्रों में चंद्रमा हूँ।
+    आदित्यों में मैं विष्णु हूँ, ज्योतियों में किरणें बिखेरता सूर्य हूँ, मरुतों में मरीचि हूँ और नक्षत्रों में चंद्रमा हूँ।
   words: |
     ādityānām | among the Adityas (Aditi’s sons) | आदित्यों में
     aham | I | मैं
@@ -537,9 +537,9 @@
     - रुद्राणां शङ्करश्चास्मि वित्तेशो यक्षरक्षसाम्
     - वसूनां पावकश्चास्मि मेरुः शिखरिणामहम्
   en: >-
-    Among the Rudras I am Shankara; among yakshas and rakshasas, the lord of wealth. Among the Vasus I am fire, and among mountain peaks I am Meru.
+    Among the Rudras I am Shankara; among yakshas and rakshasas, Kubera, the lord of wealth. Among the Vasus I am fire, and among mountain peaks I am Meru.
   hi: >-
-    मैं रुद्रों में शंकर और यक्षों तथा राक्षसों में धन का स्वामी कुबेर हूँ। मैं वसुओं में अग्नि और शिखर वाले पर्वतों में मेरु हूँ।
+    रुद्रों में मैं शंकर हूँ, यक्षों और राक्षसों में धनपति कुबेर हूँ, वसुओं में अग्नि हूँ और पर्वतों में मेरु हूँ।
   words: |
     rudrāṇām | among the Rudras | रुद्रों में
     śaṅkaraḥ | Shankara (Shiva) | शंकर
@@ -563,7 +563,7 @@
   en: >-
     And among household priests, Partha, know me as their chief, Brihaspati. Among commanders I am Skanda; among bodies of water I am the ocean.
   hi: >-
-    और हे पार्थ, पुरोहितों में उनका प्रमुख बृहस्पति मुझे जानो। मैं सेनापतियों में स्कंद और जलाशयों में सागर हूँ।
+    और हे पार्थ, मुझे पुरोहितों में उनका प्रमुख बृहस्पति जानो। मैं सेनापतियों में स्कंद और जलाशयों में सागर हूँ।
   words: |
     purodhasām | among household priests | पुरोहितों में
     ca | and | और
@@ -585,9 +585,9 @@
     - महर्षीणां भृगुरहं गिरामस्म्येकमक्षरम्
     - यज्ञानां जपयज्ञोऽस्मि स्थावराणां हिमालयः
   en: >-
-    Among the great seers I am Bhrigu; among words I am the one syllable. Among sacrifices I am the sacrifice of repeated prayer; among things that do not move, the Himalaya.
+    Among the great seers I am Bhrigu; among words I am the one syllable, Om. Among sacrifices I am the sacrifice of repeated prayer; among things that do not move, the Himalaya.
   hi: >-
-    मैं महर्षियों में भृगु और शब्दों में एक अक्षर हूँ। मैं यज्ञों में जपयज्ञ और स्थिर रहने वालों में हिमालय हूँ।
+    महर्षियों में मैं भृगु हूँ, शब्दों में एकाक्षर ओंकार हूँ, यज्ञों में जपयज्ञ हूँ और अचल वस्तुओं में हिमालय हूँ।
   words: |
     mahā-ṛṣīṇām | among the great seers | महर्षियों में
     bhṛguḥ | Bhrigu | भृगु
@@ -599,7 +599,7 @@
     yajñānām | among sacrifices | यज्ञों में
     japa-yajñaḥ | the sacrifice of repeated prayer | जपयज्ञ
     asmi | I am | हूँ
-    sthāvarāṇām | among unmoving things | स्थिर रहने वालों में
+    sthāvarāṇām | among unmoving things | अचल वस्तुओं में
     himālayaḥ | the Himalaya | हिमालय
 
 - verse: 26
@@ -631,7 +631,7 @@
   en: >-
     Among horses know me as Uchchaihshravas, who arose with the nectar; among lordly elephants, as Airavata; and among men, as the king.
   hi: >-
-    घोड़ों में अमृत के साथ उत्पन्न उच्चैःश्रवा, गजराजों में ऐरावत और मनुष्यों में राजा मुझे जानो।
+    मुझे घोड़ों में अमृत के साथ प्रकट हुआ उच्चैःश्रवा, गजराजों में ऐरावत और मनुष्यों में राजा समझो।
   words: |
     uccaiḥśravasam | as Uchchaihshravas (Indra’s horse) | उच्चैःश्रवा (इंद्र का घोड़ा)
     aśvānām | among horses | घोड़ों में
@@ -652,7 +652,7 @@
   en: >-
     Among weapons I am the thunderbolt; among cows I am the cow that grants wishes. I am Kandarpa, who brings about offspring, and among snakes I am Vasuki.
   hi: >-
-    मैं शस्त्रों में वज्र और गायों में कामधेनु हूँ। मैं संतान की उत्पत्ति का हेतु कामदेव हूँ और सर्पों में वासुकि हूँ।
+    शस्त्रों में मैं वज्र हूँ, गायों में कामधेनु हूँ। संतान उत्पन्न कराने वाला कामदेव मैं हूँ, और सर्पों में मैं वासुकि हूँ।
   words: |
     āyudhānām | among weapons | शस्त्रों में
     aham | I | मैं
@@ -660,7 +660,7 @@
     dhenūnām | among cows | गायों में
     asmi | I am | हूँ
     kāma-dhuk | the cow that grants wishes | कामधेनु
-    prajanaḥ | who brings about offspring | संतान की उत्पत्ति का हेतु
+    prajanaḥ | who brings about offspring | संतान उत्पन्न कराने वाला
     ca | and | और
     asmi | I am | हूँ
     kandarpaḥ | Kandarpa (the god of love) | कामदेव
@@ -748,9 +748,9 @@
     - सर्गाणामादिरन्तश्च मध्यं चैवाहमर्जुन
     - अध्यात्मविद्या विद्यानां वादः प्रवदतामहम्
   en: >-
-    Of all creations I am the beginning, the end and also the middle, Arjuna. Among kinds of learning I am the knowledge of the Self; of those who debate I am the reasoning that seeks truth.
+    Of all creations I am the beginning, the end and also the middle, Arjuna. Among kinds of learning I am the knowledge of the inner Self; of those who debate I am the reasoning that seeks truth.
   hi: >-
-    हे अर्जुन, सृष्टियों का आदि, अंत और मध्य भी मैं ही हूँ। मैं विद्याओं में अध्यात्मविद्या और शास्त्रार्थ करने वालों का तत्त्व खोजने वाला वाद हूँ।
+    हे अर्जुन, सृष्टियों का आदि, अंत और मध्य भी मैं ही हूँ। मैं विद्याओं में अध्यात्मविद्या हूँ और शास्त्रार्थ करने वालों का वह वाद हूँ जो सत्य को खोजता है।
   words: |
     sargāṇām | of creations | सृष्टियों का
     ādiḥ | the beginning | आदि
@@ -761,9 +761,9 @@
     eva | indeed | ही
     aham | I | मैं
     arjuna | O Arjuna | हे अर्जुन
-    adhyātma-vidyā | the knowledge of the Self | अध्यात्मविद्या
+    adhyātma-vidyā | knowledge of the inner Self | अध्यात्मविद्या
     vidyānām | among kinds of learning | विद्याओं में
-    vādaḥ | the reasoning that seeks truth | तत्त्व खोजने वाला वाद
+    vādaḥ | the reasoning that seeks truth | सत्य खोजने वाला वाद
     pravadatām | of those who debate | शास्त्रार्थ करने वालों का
     aham | I | मैं
 
@@ -895,7 +895,7 @@
   en: >-
     Of those who subdue I am the rod; of those who seek victory I am wise policy. Of secrets I am the silence, and I am the knowledge of those who know.
   hi: >-
-    मैं दमन करने वालों का दंड और विजय चाहने वालों की नीति हूँ। रहस्यों में मैं ही मौन हूँ और ज्ञानियों का ज्ञान मैं हूँ।
+    मैं दमन करने वालों का दंड और विजय चाहने वालों की नीति हूँ। रहस्यों का मौन और ज्ञानियों का ज्ञान भी मैं ही हूँ।
   words: |
     daṇḍaḥ | the rod | दंड
     damayatām | of those who subdue | दमन करने वालों का
@@ -907,7 +907,7 @@
     ca | and | और
     eva | indeed | ही
     asmi | I am | हूँ
-    guhyānām | of secrets | रहस्यों में
+    guhyānām | of secrets | रहस्यों का
     jñānam | the knowledge | ज्ञान
     jñānavatām | of those who know | ज्ञानियों का
     aham | I | मैं
@@ -973,11 +973,11 @@
   en: >-
     Whatever being has glory, beauty or power, understand that each one springs from a portion of my splendour.
   hi: >-
-    जो-जो वस्तु ऐश्वर्य, शोभा या शक्ति से युक्त है, उस-उस को तुम मेरे तेज के अंश से ही उत्पन्न समझो।
+    जिस किसी वस्तु में विभूति, शोभा या शक्ति है, समझ लो कि वह मेरे ही तेज के एक अंश से उत्पन्न हुई है।
   words: |
     yat | whatever | जो
     yat | whichever | जो भी
-    vibhūtimat | having glory | ऐश्वर्य से युक्त
+    vibhūtimat | having glory | विभूति से युक्त
     sattvam | being | वस्तु
     śrīmat | having beauty | शोभा से युक्त
     ūrjitam | powerful | शक्ति से युक्त
@@ -999,7 +999,7 @@
   en: >-
     But what need have you to know all this, Arjuna? I abide, upholding this whole world with a single portion of myself.
   hi: >-
-    अथवा हे अर्जुन, यह बहुत कुछ जानने से तुम्हें क्या प्रयोजन? मैं इस सारे जगत को अपने एक अंश से धारण करके स्थित हूँ।
+    पर हे अर्जुन, इतना सब जानकर तुम्हें क्या करना है? मैं अपने एक ही अंश से इस सारे जगत को थामे हुए स्थित हूँ।
   words: |
     athavā | but then | अथवा
     bahunā | with so much | बहुत
