@@ -137,7 +137,7 @@
     - अस्माकं तु विशिष्टा ये तान्निबोध द्विजोत्तम
     - नायका मम सैन्यस्य संज्ञार्थं तान्ब्रवीमि ते
   en: >-
-    Now learn who stand out on our side, best of the twice-born, the leaders of my army. I name them to you so that you may know them.
+    Now, best of the twice-born, take note of the outstanding men on our side, the leaders of my army. I name them to you so that you may know them.
   hi: >-
     हे द्विजश्रेष्ठ, अब हमारी ओर जो विशिष्ट योद्धा हैं, उन्हें भी जान लीजिए। जो मेरी सेना के नायक हैं, उनके नाम मैं आपकी जानकारी के लिए बताता हूँ।
   words: |
@@ -162,7 +162,7 @@
     - भवान्भीष्मश्च कर्णश्च कृपश्च समितिञ्जयः
     - अश्वत्थामा विकर्णश्च सौमदत्तिस्तथैव च
   en: >-
-    They are you yourself, Bhishma, Karna and Kripa, victorious in battle; Ashvatthama, Vikarna and the son of Somadatta as well.
+    We have you yourself, Bhishma, Karna, and Kripa who is victorious in battle; Ashvatthama, Vikarna and the son of Somadatta as well.
   hi: >-
     स्वयं आप, भीष्म, कर्ण और युद्ध में विजयी कृप हैं; वैसे ही अश्वत्थामा, विकर्ण और सोमदत्त के पुत्र हैं।
   words: |
@@ -253,9 +253,9 @@
     - तस्य सञ्जनयन्हर्षं कुरुवृद्धः पितामहः
     - सिंहनादं विनद्योच्चैः शङ्खं दध्मौ प्रतापवान्
   en: >-
-    Filling him with joy, the mighty grandfather, the elder of the Kurus, roared aloud like a lion and blew his conch.
+    Filling Duryodhana with joy, the mighty grandfather, the elder of the Kurus, roared aloud like a lion and blew his conch.
   hi: >-
-    उसके मन में हर्ष जगाते हुए कुरुवंश के वयोवृद्ध, प्रतापी पितामह ने ऊँचे स्वर में सिंह के समान गरजकर शंख बजाया।
+    दुर्योधन के मन में हर्ष जगाते हुए कुरुवंश के वयोवृद्ध, प्रतापी पितामह ने ऊँचे स्वर में सिंह के समान गरजकर शंख बजाया।
   words: |
     tasya | his (Duryodhana’s) | उसका (दुर्योधन का)
     sañjanayan | arousing | उत्पन्न करते हुए
@@ -275,9 +275,9 @@
     - ततः शङ्खाश्च भेर्यश्च पणवानकगोमुखाः
     - सहसैवाभ्यहन्यन्त स शब्दस्तुमुलोऽभवत्
   en: >-
-    Then conches and kettledrums, tabors, war drums and horns all sounded at once, and the noise was tumultuous.
+    Then all at once there came a burst of conches, kettledrums, tabors, war drums and horns, and the noise swelled to an uproar.
   hi: >-
-    फिर शंख, नगाड़े, ढोल, मृदंग और रणसिंघे एकाएक बज उठे। वह शब्द बड़ा प्रचंड था।
+    फिर शंख, नगाड़े, ढोल, मृदंग और रणसिंघे एकाएक बज उठे। वह नाद बड़ा प्रचंड था।
   words: |
     tataḥ | then | फिर
     śaṅkhāḥ | conches | शंख
@@ -289,7 +289,7 @@
     eva | quite | ही
     abhyahanyanta | were sounded | बज उठे
     saḥ | that | वह
-    śabdaḥ | noise | शब्द
+    śabdaḥ | noise | नाद
     tumulaḥ | tumultuous | प्रचंड
     abhavat | was | हुआ
 
@@ -299,7 +299,7 @@
     - ततः श्वेतैर्हयैर्युक्ते महति स्यन्दने स्थितौ
     - माधवः पाण्डवश्चैव दिव्यौ शङ्खौ प्रदध्मतुः
   en: >-
-    Then, standing in a great chariot yoked with white horses, Madhava and the son of Pandu blew their divine conches.
+    Then Madhava and the son of Pandu, who stood in a great chariot drawn by white horses, sounded their divine conches too.
   hi: >-
     तब सफ़ेद घोड़ों से जुते विशाल रथ में स्थित माधव और पांडुपुत्र ने भी अपने दिव्य शंख बजाए।
   words: |
@@ -363,9 +363,9 @@
     - काश्यश्च परमेष्वासः शिखण्डी च महारथः
     - धृष्टद्युम्नो विराटश्च सात्यकिश्चापराजितः
   en: >-
-    The king of Kashi, a supreme archer, and the great chariot warrior Shikhandi; Dhrishtadyumna, Virata and the undefeated Satyaki;
+    There too were that supreme archer the king of Kashi, the great chariot warrior Shikhandi, Dhrishtadyumna, Virata and the undefeated Satyaki.
   hi: >-
-    श्रेष्ठ धनुर्धर काशिराज, महारथी शिखंडी, धृष्टद्युम्न, विराट और अपराजित सात्यकि,
+    श्रेष्ठ धनुर्धर काशिराज, महारथी शिखंडी, धृष्टद्युम्न, विराट और अपराजित सात्यकि भी थे।
   words: |
     kāśyaḥ | the king of Kashi | काशी के राजा
     ca | and | और
@@ -386,7 +386,7 @@
     - द्रुपदो द्रौपदेयाश्च सर्वशः पृथिवीपते
     - सौभद्रश्च महाबाहुः शङ्खान्दध्मुः पृथक्पृथक्
   en: >-
-    Drupada, the sons of Draupadi and the mighty-armed son of Subhadra, lord of the earth, each blew his own conch on every side.
+    O lord of the earth, on every side Drupada, the sons of Draupadi and the mighty-armed son of Subhadra blew their conches, each his own.
   hi: >-
     हे पृथ्वीपति, द्रुपद, द्रौपदी के पुत्र और सुभद्रा का महाबाहु पुत्र, इन सबने सब ओर से अलग-अलग शंख बजाए।
   words: |
@@ -454,7 +454,7 @@
     - हृषीकेशं तदा वाक्यमिदमाह महीपते
     - सेनयोरुभयोर्मध्ये रथं स्थापय मेऽच्युत
   en: >-
-    Then, lord of the earth, he spoke these words to Hrishikesha: “Achyuta, halt my chariot between the two armies.”
+    Then, O lord of the earth, he spoke these words to Hrishikesha: “Achyuta, halt my chariot between the two armies.”
   hi: >-
     हे पृथ्वीपति, तब उन्होंने हृषीकेश से यह बात कही: “हे अच्युत, मेरे रथ को दोनों सेनाओं के बीच खड़ा कीजिए।”
   words: |
@@ -480,7 +480,7 @@
   en: >-
     Let me look closely at these men who stand here longing for battle, and see with whom I must fight in this undertaking of war.
   hi: >-
-    ताकि मैं युद्ध की इच्छा से खड़े इन लोगों को अच्छी तरह देख लूँ कि युद्ध के इस उद्यम में मुझे किन-किन से लड़ना है।
+    मैं युद्ध की इच्छा से खड़े इन लोगों को अच्छी तरह देख तो लूँ कि युद्ध के इस उद्यम में मुझे किन-किन से लड़ना है।
   words: |
     yāvat | so that | ताकि
     etān | these men | इन लोगों को
@@ -501,9 +501,9 @@
     - योत्स्यमानानवेक्षेऽहं य एतेऽत्र समागताः
     - धार्तराष्ट्रस्य दुर्बुद्धेर्युद्धे प्रियचिकीर्षवः
   en: >-
-    I would see those who have come together here ready to fight, wishing to please the evil-minded son of Dhritarashtra in battle.
+    Let me see those who have come together here ready to fight, wishing to please the evil-minded son of Dhritarashtra in battle.
   hi: >-
-    धृतराष्ट्र के दुर्बुद्धि पुत्र का युद्ध में प्रिय करने की इच्छा से जो ये लोग यहाँ जुटे हैं, लड़ने को तैयार उन सबको मैं देख लूँ।
+    धृतराष्ट्र के दुर्बुद्धि पुत्र को युद्ध में प्रसन्न करने की इच्छा से जो लोग यहाँ जुटे हैं और लड़ने को तैयार हैं, उन्हें मैं देख लूँ।
   words: |
     yotsyamānān | those about to fight | लड़ने को तैयार लोगों को
     avekṣe | would see | देख लूँ
@@ -515,7 +515,7 @@
     dhārtarāṣṭrasya | of Dhritarashtra’s son (Duryodhana) | धृतराष्ट्र के पुत्र (दुर्योधन) का
     durbuddheḥ | of the evil-minded | दुर्बुद्धि
     yuddhe | in battle | युद्ध में
-    priya-cikīrṣavaḥ | wishing to do the pleasure | प्रिय करने के इच्छुक
+    priya-cikīrṣavaḥ | wishing to do a favour | प्रिय करने के इच्छुक
 
 - verse: 24
   speaker: Sanjaya
@@ -523,7 +523,7 @@
     - एवमुक्तो हृषीकेशो गुडाकेशेन भारत
     - सेनयोरुभयोर्मध्ये स्थापयित्वा रथोत्तमम्
   en: >-
-    When Gudakesha had spoken to him in this way, Bharata, Hrishikesha halted that finest of chariots between the two armies.
+    O Bharata, when Gudakesha had spoken to him in this way, Hrishikesha halted that finest of chariots between the two armies.
   hi: >-
     हे भारत, गुडाकेश के ऐसा कहने पर हृषीकेश ने उस उत्तम रथ को दोनों सेनाओं के बीच खड़ा कर दिया।
   words: |
@@ -566,7 +566,7 @@
     - तत्रापश्यत्स्थितान्पार्थः पितॄनथ पितामहान्
     - आचार्यान्मातुलान्भ्रातॄन्पुत्रान्पौत्रान्सखींस्तथा
   en: >-
-    There Partha saw standing fathers and grandfathers, teachers, maternal uncles, brothers, sons, grandsons and companions.
+    Partha saw them standing there: fathers and grandfathers, teachers, maternal uncles, brothers, sons, grandsons and companions.
   hi: >-
     वहाँ पार्थ ने पिता-तुल्य बड़ों, पितामहों, आचार्यों, मामाओं, भाइयों, पुत्रों, पौत्रों और मित्रों को खड़े देखा।
   words: |
@@ -591,9 +591,9 @@
     - श्वशुरान्सुहृदश्चैव सेनयोरुभयोरपि
     - तान्समीक्ष्य स कौन्तेयः सर्वान्बन्धूनवस्थितान्
   en: >-
-    He saw fathers-in-law and friends too, in both armies. When the son of Kunti had looked at all these kinsmen standing there,
+    He saw fathers-in-law and friends too, in both armies. The son of Kunti looked closely at all these kinsmen standing there.
   hi: >-
-    दोनों ही सेनाओं में उन्होंने ससुरों और हितैषियों को भी देखा। वहाँ खड़े उन सब बंधुओं को देखकर वे कुंतीपुत्र,
+    दोनों ही सेनाओं में ससुर और हितैषी भी दिखाई दिए। कुंतीपुत्र ने वहाँ खड़े उन सब बंधुओं को ध्यान से देखा।
   words: |
     śvaśurān | fathers-in-law | ससुरों को
     suhṛdaḥ | friends | हितैषियों को
@@ -617,9 +617,9 @@
     - कृपया परयाविष्टो विषीदन्निदमब्रवीत्
     - दृष्ट्वेमं स्वजनं कृष्ण युयुत्सुं समुपस्थितम्
   en: >-
-    Overcome by deep compassion, he said in sorrow: “Krishna, when I see these, my own people, standing here eager to fight—”
+    Overcome by deep compassion, he said in sorrow: “Krishna, I see these, my own people, standing here eager to fight.”
   hi: >-
-    गहरी करुणा से भरकर विषाद करते हुए यह बोले: “हे कृष्ण, युद्ध की इच्छा से सामने खड़े इन स्वजनों को देखकर—”
+    गहरी करुणा से भरकर वे विषाद करते हुए यह बोले: “हे कृष्ण, मैं युद्ध की इच्छा से सामने खड़े इन स्वजनों को देख रहा हूँ।”
   words: |
     kṛpayā | by compassion | करुणा से
     parayā | deep | गहरी
@@ -664,7 +664,7 @@
     - गाण्डीवं स्रंसते हस्तात्त्वक्चैव परिदह्यते
     - न च शक्नोम्यवस्थातुं भ्रमतीव च मे मनः
   en: >-
-    The bow Gandiva slips from my hand, and my skin burns all over. I cannot stand steady, and my mind seems to whirl.
+    The bow Gandiva is sliding out of my hand, and my skin is burning. I cannot stand steady, and my mind seems to whirl.
   hi: >-
     गांडीव हाथ से फिसल रहा है और त्वचा भी जल रही है। मैं खड़ा नहीं रह पा रहा हूँ, और मेरा मन मानो चक्कर खा रहा है।
   words: |
@@ -801,7 +801,7 @@
     na | not | नहीं
     hantum | to kill | मारना
     icchāmi | I wish | चाहता हूँ
-    ghnataḥ | those who are killing | मारते हुओं को
+    ghnataḥ | though they kill | मारने वालों को
     api | even | भी
     madhusūdana | O Madhusudana (Krishna) | हे मधुसूदन (कृष्ण)
     api | even | भी
@@ -867,9 +867,9 @@
     - यद्यप्येते न पश्यन्ति लोभोपहतचेतसः
     - कुलक्षयकृतं दोषं मित्रद्रोहे च पातकम्
   en: >-
-    Even if they, with minds ruined by greed, see no wrong in destroying a family and no crime in betraying friends,
+    Granted, these men, their minds ruined by greed, see no wrong in destroying a family and no crime in betraying friends.
   hi: >-
-    यद्यपि लोभ से भ्रष्ट चित्त वाले ये लोग कुल के नाश से होने वाले दोष को और मित्रों से द्रोह करने के पाप को नहीं देखते,
+    माना कि लोभ से भ्रष्ट चित्त वाले ये लोग कुल के नाश से होने वाले दोष को और मित्रों से द्रोह करने के पाप को नहीं देखते।
   words: |
     yadi | if | यदि
     api | even | भी
@@ -889,7 +889,7 @@
     - कथं न ज्ञेयमस्माभिः पापादस्मान्निवर्तितुम्
     - कुलक्षयकृतं दोषं प्रपश्यद्भिर्जनार्दन
   en: >-
-    Why should we, who clearly see the wrong in destroying a family, not know to turn back from this sin, Janardana?
+    We clearly see the wrong in destroying a family, Janardana. How can we not know that we must turn back from this sin?
   hi: >-
     हे जनार्दन, कुल के नाश से होने वाले दोष को स्पष्ट देखने वाले हम इस पाप से हटने की बात क्यों न समझें?
   words: |
@@ -1038,9 +1038,9 @@
     - यदि मामप्रतीकारमशस्त्रं शस्त्रपाणयः
     - धार्तराष्ट्रा रणे हन्युस्तन्मे क्षेमतरं भवेत्
   en: >-
-    If the sons of Dhritarashtra, weapons in hand, were to kill me in battle, unarmed and unresisting, that would be better for me.
+    I would be better off if the sons of Dhritarashtra took up their weapons and killed me in battle while I held no weapon and made no defence.
   hi: >-
-    यदि हाथों में शस्त्र लिए धृतराष्ट्र के पुत्र मुझ निहत्थे और सामना न करने वाले को रण में मार डालें, तो वह मेरे लिए अधिक हितकर होगा।
+    यदि मैं निहत्था रहूँ, सामना न करूँ और धृतराष्ट्र के पुत्र हाथों में शस्त्र लेकर मुझे रण में मार डालें, तो वह मेरे लिए अधिक हितकर होगा।
   words: |
     yadi | if | यदि
     mām | me | मुझ
