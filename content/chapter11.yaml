@@ -4,14 +4,14 @@
     - मदनुग्रहाय परमं गुह्यमध्यात्मसंज्ञितम्
     - यत्त्वयोक्तं वचस्तेन मोहोऽयं विगतो मम
   en: >-
-    As a kindness to me you have spoken of the highest secret, known as the truth of the Self. Through those words this delusion of mine has gone.
+    As a kindness to me you have spoken of the highest secret, known as the inner Self. Through those words this delusion of mine has gone.
   hi: >-
     मुझ पर कृपा करने के लिए आपने अध्यात्म नाम का जो परम गोपनीय वचन कहा, उससे मेरा यह मोह दूर हो गया है।
   words: |
     mat-anugrahāya | as a kindness to me | मुझ पर कृपा के लिए
     paramam | highest | परम
     guhyam | secret | गोपनीय
-    adhyātma-saṃjñitam | known as concerning the Self | अध्यात्म नाम वाला
+    adhyātma-saṃjñitam | known as the inner Self | अध्यात्म नाम वाला
     yat | which | जो
     tvayā | by you | आपके द्वारा
     uktam | was spoken | कहा गया
@@ -77,7 +77,7 @@
   en: >-
     Master, if you think it possible for me to see it, then show me your imperishable Self, Lord of yoga.
   hi: >-
-    हे प्रभो, यदि आप मानते हैं कि मैं उसे देख सकता हूँ, तो हे योगेश्वर, मुझे अपने अविनाशी स्वरूप का दर्शन कराइए।
+    हे प्रभु, यदि आप मानते हैं कि मैं उसे देख सकता हूँ, तो हे योगेश्वर, मुझे अपने अविनाशी स्वरूप का दर्शन कराइए।
   words: |
     manyase | you think | आप मानते हैं
     yadi | if | यदि
@@ -86,7 +86,7 @@
     mayā | by me | मेरे द्वारा
     draṣṭum | to be seen | देखा जाना
     iti | thus | ऐसा
-    prabho | O master | हे प्रभो
+    prabho | O master | हे प्रभु
     yoga-īśvara | O Lord of yoga | हे योगेश्वर
     tataḥ | then | तो
     me | to me | मुझे
@@ -201,12 +201,12 @@
   en: >-
     Having said this, O king, Hari, the great Lord of yoga, then showed Partha his supreme, sovereign form.
   hi: >-
-    हे राजन, ऐसा कहकर महायोगेश्वर हरि ने तब पार्थ को अपना परम ईश्वरीय रूप दिखाया।
+    हे राजन्, ऐसा कहकर महायोगेश्वर हरि ने तब पार्थ को अपना परम ईश्वरीय रूप दिखाया।
   words: |
     evam | thus | ऐसा
     uktvā | having spoken | कहकर
     tataḥ | then | तब
-    rājan | O king (Dhritarashtra) | हे राजन (धृतराष्ट्र)
+    rājan | O king (Dhritarashtra) | हे राजन् (धृतराष्ट्र)
     mahā-yoga-īśvaraḥ | the great Lord of yoga | महायोगेश्वर
     hariḥ | Hari (Krishna) | हरि (कृष्ण) ने
     darśayāmāsa | showed | दिखाया
@@ -221,7 +221,7 @@
     - अनेकवक्त्रनयनमनेकाद्भुतदर्शनम्
     - अनेकदिव्याभरणं दिव्यानेकोद्यतायुधम्
   en: >-
-    It had many mouths and eyes, many wondrous sights, many divine ornaments, and many divine weapons held high.
+    That form had many mouths and eyes, many wondrous sights, many divine ornaments, and many divine weapons held high.
   hi: >-
     उस रूप के अनेक मुख और नेत्र थे, उसमें अनेक अद्भुत दृश्य थे, अनेक दिव्य आभूषण थे और वह अनेक दिव्य शस्त्र उठाए हुए था।
   words: |
@@ -267,7 +267,7 @@
     sadṛśī | like | समान
     sā | that | वह
     syāt | might be | शायद हो
-    bhāsaḥ | the light | प्रकाश के
+    bhāsaḥ | to the light | प्रकाश के
     tasya | of that | उन
     mahā-ātmanaḥ | of the great being | महात्मा के
 
@@ -277,7 +277,7 @@
     - तत्रैकस्थं जगत्कृत्स्नं प्रविभक्तमनेकधा
     - अपश्यद्देवदेवस्य शरीरे पाण्डवस्तदा
   en: >-
-    There, in the body of the God of gods, the son of Pandu then saw the whole universe, divided in many ways, gathered in one place.
+    There, in the body of the God of gods, the son of Pandu then saw the whole universe, with its many divisions, gathered in one place.
   hi: >-
     उस समय पांडुपुत्र ने वहाँ देवों के देव के शरीर में अनेक प्रकार से बँटे हुए सारे जगत को एक ही स्थान पर स्थित देखा।
   words: |
@@ -399,7 +399,7 @@
     - त्वमक्षरं परमं वेदितव्यं त्वमस्य विश्वस्य परं निधानम्
     - त्वमव्ययः शाश्वतधर्मगोप्ता सनातनस्त्वं पुरुषो मतो मे
   en: >-
-    You are the imperishable, the highest that is to be known. You are the final resting place of this universe. You are the changeless guardian of everlasting dharma. You, I believe, are the eternal Person.
+    You are the imperishable, the highest that is to be known. You are the supreme resting place of this universe. You are the changeless guardian of everlasting dharma. You, I believe, are the eternal Person.
   hi: >-
     आप जानने योग्य परम अक्षर हैं। आप इस विश्व के परम आश्रय हैं। आप अविनाशी हैं और शाश्वत धर्म के रक्षक हैं। मेरे मत में आप ही सनातन पुरुष हैं।
   words: |
@@ -410,7 +410,7 @@
     tvam | you | आप
     asya | of this | इस
     viśvasya | of the universe | विश्व के
-    param | final | परम
+    param | supreme | परम
     nidhānam | resting place | आश्रय
     tvam | you | आप
     avyayaḥ | changeless | अविनाशी
@@ -449,14 +449,14 @@
     - द्यावापृथिव्योरिदमन्तरं हि व्याप्तं त्वयैकेन दिशश्च सर्वाः
     - दृष्ट्वाद्भुतं रूपमुग्रं तवेदं लोकत्रयं प्रव्यथितं महात्मन्
   en: >-
-    For you alone fill this space between heaven and earth, and all the directions. Seeing this wondrous, terrible form of yours, the three worlds tremble, great one.
+    You alone fill this space between heaven and earth, and all the directions. Seeing this wondrous, terrible form of yours, the three worlds tremble, great one.
   hi: >-
-    स्वर्ग और पृथ्वी के बीच का यह आकाश और सारी दिशाएँ अकेले आपसे ही व्याप्त हैं। हे महात्मन, आपका यह अद्भुत और उग्र रूप देखकर तीनों लोक अत्यंत व्याकुल हो उठे हैं।
+    स्वर्ग और पृथ्वी के बीच का यह आकाश और सारी दिशाएँ अकेले आपसे ही व्याप्त हैं। हे महात्मन्, आपका यह अद्भुत और उग्र रूप देखकर तीनों लोक अत्यंत व्याकुल हो उठे हैं।
   words: |
     dyāvā-pṛthivyoḥ | of heaven and earth | स्वर्ग और पृथ्वी के
     idam | this | यह
     antaram | space between | बीच का आकाश
-    hi | for | क्योंकि
+    hi | indeed | ही
     vyāptam | is filled | व्याप्त है
     tvayā | by you | आपसे
     ekena | alone | अकेले
@@ -471,7 +471,7 @@
     idam | this | इस
     loka-trayam | the three worlds | तीनों लोक
     pravyathitam | are shaken | अत्यंत व्याकुल हैं
-    mahā-ātman | O great one | हे महात्मन
+    mahā-ātman | O great one | हे महात्मन्
 
 - verse: 21
   speaker: Arjuna
@@ -495,7 +495,7 @@
     svasti | may all be well | कल्याण हो
     iti | thus | ऐसा
     uktvā | having said | कहकर
-    maharṣi-siddha-saṅghāḥ | hosts of great seers and perfected ones | महर्षियों और सिद्धों के समूह
+    mahā-ṛṣi-siddha-saṅghāḥ | hosts of great seers and perfected ones | महर्षियों और सिद्धों के समूह
     stuvanti | praise | स्तुति करते हैं
     tvām | you | आपकी
     stutibhiḥ | with hymns | स्तोत्रों से
@@ -538,13 +538,13 @@
   en: >-
     Seeing your vast form, mighty-armed one, with its many mouths and eyes, its many arms, thighs and feet, its many bellies, dreadful with its many fangs, the worlds tremble, and so do I.
   hi: >-
-    हे महाबाहो, बहुत-से मुखों और नेत्रों वाले, बहुत-सी भुजाओं, जाँघों और पैरों वाले, बहुत-से उदरों वाले और बहुत-सी दाढ़ों से विकराल आपके विशाल रूप को देखकर सब लोक व्याकुल हैं, और मैं भी।
+    हे महाबाहु, बहुत-से मुखों और नेत्रों वाले, बहुत-सी भुजाओं, जाँघों और पैरों वाले, बहुत-से उदरों वाले और बहुत-सी दाढ़ों से विकराल आपके विशाल रूप को देखकर सब लोक व्याकुल हैं, और मैं भी।
   words: |
     rūpam | form | रूप को
     mahat | vast | विशाल
     te | your | आपके
     bahu-vaktra-netram | with many mouths and eyes | बहुत मुखों और नेत्रों वाले
-    mahā-bāho | O mighty-armed one (Krishna) | हे महाबाहो (कृष्ण)
+    mahā-bāho | O mighty-armed one (Krishna) | हे महाबाहु (कृष्ण)
     bahu-bāhu-ūru-pādam | with many arms, thighs and feet | बहुत भुजाओं, जाँघों, पैरों वाले
     bahu-udaram | with many bellies | बहुत उदरों वाले
     bahu-daṃṣṭrā-karālam | dreadful with many fangs | बहुत दाढ़ों से विकराल
@@ -560,9 +560,9 @@
     - नभःस्पृशं दीप्तमनेकवर्णं व्यात्ताननं दीप्तविशालनेत्रम्
     - दृष्ट्वा हि त्वां प्रव्यथितान्तरात्मा धृतिं न विन्दामि शमं च विष्णो
   en: >-
-    For when I see you touching the sky, blazing with many colours, with gaping mouths and huge, fiery eyes, I am shaken to my inmost self and find neither courage nor calm, Vishnu.
+    For when I see you touching the sky, blazing and many-coloured, with gaping mouths and huge, fiery eyes, I am shaken to my inmost self and find neither courage nor calm, Vishnu.
   hi: >-
-    क्योंकि हे विष्णो, आकाश को छूते, दहकते, अनेक रंगों वाले, मुख फैलाए और जलते हुए विशाल नेत्रों वाले आपको देखकर मेरा अंतर्मन काँप उठा है; मुझे न धैर्य मिल रहा है, न शांति।
+    क्योंकि हे विष्णु, आकाश को छूते, दहकते, अनेक रंगों वाले, मुख फैलाए और जलते हुए विशाल नेत्रों वाले आपको देखकर मेरा अंतर्मन काँप उठा है; मुझे न धैर्य मिल रहा है, न शांति।
   words: |
     nabhaḥ-spṛśam | touching the sky | आकाश को छूते हुए
     dīptam | blazing | दहकते हुए
@@ -578,7 +578,7 @@
     vindāmi | I find | पाता हूँ
     śamam | calm | शांति
     ca | and | और
-    viṣṇo | O Vishnu (Krishna) | हे विष्णो (कृष्ण)
+    viṣṇo | O Vishnu (Krishna) | हे विष्णु (कृष्ण)
 
 - verse: 25
   speaker: Arjuna
@@ -719,9 +719,9 @@
     - लेलिह्यसे ग्रसमानः समन्ताल्लोकान्समग्रान्वदनैर्ज्वलद्भिः
     - तेजोभिरापूर्य जगत्समग्रं भासस्तवोग्राः प्रतपन्ति विष्णो
   en: >-
-    You lick and lick as you swallow all the worlds on every side with your flaming mouths. Your fierce rays fill the whole universe with their splendour and scorch it, Vishnu.
+    Swallowing all the worlds on every side with your flaming mouths, you lick them up again and again. Your fierce rays fill the whole universe with their splendour and scorch it, Vishnu.
   hi: >-
-    आप जलते हुए मुखों से समस्त लोकों को निगलते हुए उन्हें सब ओर से बार-बार चाट रहे हैं। हे विष्णो, आपकी उग्र किरणें सारे जगत को तेज से भरकर तपा रही हैं।
+    आप जलते हुए मुखों से समस्त लोकों को निगलते हुए उन्हें सब ओर से बार-बार चाट रहे हैं। हे विष्णु, आपकी उग्र किरणें सारे जगत को तेज से भरकर तपा रही हैं।
   words: |
     lelihyase | you lick again and again | बार-बार चाट रहे हैं
     grasamānaḥ | swallowing | निगलते हुए
@@ -738,7 +738,7 @@
     tava | your | आपकी
     ugrāḥ | fierce | उग्र
     pratapanti | scorch | तपा रही हैं
-    viṣṇo | O Vishnu (Krishna) | हे विष्णो (कृष्ण)
+    viṣṇo | O Vishnu (Krishna) | हे विष्णु (कृष्ण)
 
 - verse: 31
   speaker: Arjuna
@@ -752,8 +752,8 @@
   words: |
     ākhyāhi | tell | बताइए
     me | me | मुझे
-    kaḥ | who | कौन हैं
-    bhavān | you are | आप
+    kaḥ | who | कौन
+    bhavān | you | आप
     ugra-rūpaḥ | of terrible form | उग्र रूप वाले
     namaḥ | homage | नमस्कार
     astu | let there be | हो
@@ -778,7 +778,7 @@
   en: >-
     I am time, grown vast, the destroyer of worlds, and I have set out here to bring the worlds to an end. Even without you, all the warriors who stand in the opposing armies will cease to be.
   hi: >-
-    मैं लोकों का नाश करने वाला बढ़ा हुआ काल हूँ और यहाँ लोकों का संहार करने में लगा हूँ। विरोधी सेनाओं में जो योद्धा खड़े हैं, वे सब तुम्हारे बिना भी नहीं रहेंगे।
+    मैं लोकों का नाश करने वाला काल हूँ, जो विशाल हो उठा है, और यहाँ लोकों का संहार करने में लगा हूँ। तुम्हारे बिना भी, विरोधी सेनाओं में खड़े योद्धाओं में से कोई नहीं बचेगा।
   words: |
     kālaḥ | time | काल
     asmi | I am | हूँ
@@ -807,7 +807,7 @@
   en: >-
     Therefore stand up and win glory. Conquer your enemies and enjoy a prosperous kingdom. They have already been slain by me alone. Be only the instrument, Savyasachin.
   hi: >-
-    इसलिए तुम उठो, यश प्राप्त करो और शत्रुओं को जीतकर समृद्ध राज्य भोगो। ये पहले ही मेरे ही द्वारा मारे जा चुके हैं। हे सव्यसाची, तुम केवल निमित्त बनो।
+    इसलिए तुम उठो, यश प्राप्त करो और शत्रुओं को जीतकर समृद्ध राज्य भोगो। इन्हें तो मैं स्वयं पहले ही मार चुका हूँ। हे सव्यसाची, तुम केवल निमित्त बनो।
   words: |
     tasmāt | therefore | इसलिए
     tvam | you | तुम
@@ -867,9 +867,9 @@
     - एतच्छ्रुत्वा वचनं केशवस्य कृताञ्जलिर्वेपमानः किरीटी
     - नमस्कृत्वा भूय एवाह कृष्णं सगद्गदं भीतभीतः प्रणम्य
   en: >-
-    Hearing these words of Keshava, the crowned one, trembling, joined his palms and paid homage. Bowing low in great fear, he spoke to Krishna again in a faltering voice.
+    When he heard these words of Keshava, the crowned Arjuna joined his palms and paid homage, trembling. Bowing low in great fear, he spoke to Krishna again in a faltering voice.
   hi: >-
-    केशव का यह वचन सुनकर मुकुटधारी अर्जुन ने काँपते हुए हाथ जोड़कर नमस्कार किया और अत्यंत भयभीत होकर, प्रणाम करके, गद्गद वाणी में कृष्ण से फिर कहा।
+    केशव का यह वचन सुनकर मुकुटधारी अर्जुन ने काँपते हुए हाथ जोड़कर नमस्कार किया और अत्यंत भयभीत होकर, प्रणाम करके, रुँधे गले से कृष्ण से फिर कहा।
   words: |
     etat | this | यह
     śrutvā | having heard | सुनकर
@@ -880,10 +880,10 @@
     kirīṭī | the crowned one (Arjuna) | मुकुटधारी (अर्जुन) ने
     namaskṛtvā | having paid homage | नमस्कार करके
     bhūyaḥ | again | फिर
-    eva | yet | भी
+    eva | indeed | ही
     āha | spoke | कहा
     kṛṣṇam | to Krishna | कृष्ण से
-    sa-gadgadam | in a faltering voice | गद्गद वाणी में
+    sa-gadgadam | in a faltering voice | रुँधे गले से
     bhīta-bhītaḥ | in great fear | अत्यंत भयभीत होकर
     praṇamya | having bowed low | प्रणाम करके
 
@@ -893,9 +893,9 @@
     - स्थाने हृषीकेश तव प्रकीर्त्या जगत्प्रहृष्यत्यनुरज्यते च
     - रक्षांसि भीतानि दिशो द्रवन्ति सर्वे नमस्यन्ति च सिद्धसङ्घाः
   en: >-
-    It is right, Hrishikesha, that the world rejoices and fills with love at your praise, that the rakshasas flee in fear in every direction, and that all the hosts of the perfected bow down.
+    It is right, Hrishikesha, that the world rejoices and fills with love when you are praised, that the rakshasas flee in fear in every direction, and that all the hosts of the perfected bow down.
   hi: >-
-    हे हृषीकेश, यह उचित ही है कि आपके कीर्तन से जगत हर्षित होता है और प्रेम से भर जाता है, राक्षस डरकर दिशाओं में भागते हैं और सिद्धों के सब समूह नमस्कार करते हैं।
+    हे हृषीकेश, यह उचित ही है कि आपके कीर्तन से जगत हर्षित होता है और प्रेम से भर जाता है, राक्षस डरकर सब दिशाओं में भागते हैं और सिद्धों के सब समूह नमस्कार करते हैं।
   words: |
     sthāne | it is right | उचित ही है
     hṛṣīkeśa | O Hrishikesha (Krishna) | हे हृषीकेश (कृष्ण)
@@ -922,14 +922,14 @@
   en: >-
     And why should they not bow to you, great one, the first creator, greater even than Brahma? Endless one, Lord of the gods, home of the universe, you are the imperishable, being and non-being, and what lies beyond them.
   hi: >-
-    हे महात्मन, आप ब्रह्मा से भी बड़े और आदिकर्ता हैं; वे आपको नमस्कार क्यों न करें? हे अनंत, हे देवेश, हे जगन्निवास, आप अक्षर हैं, सत और असत हैं, और जो उनसे परे है वह भी आप हैं।
+    हे महात्मन्, आप ब्रह्मा से भी बड़े और आदिकर्ता हैं; वे आपको नमस्कार क्यों न करें? हे अनंत, हे देवेश, हे जगन्निवास, आप अक्षर हैं, सत् और असत् हैं, और जो उनसे परे है वह भी आप हैं।
   words: |
     kasmāt | why | क्यों
     ca | and | और
     te | to you | आपको
     na | not | न
     nameran | should they bow | नमस्कार करें
-    mahā-ātman | O great one | हे महात्मन
+    mahā-ātman | O great one | हे महात्मन्
     garīyase | to the one greater | अधिक बड़े को
     brahmaṇaḥ | than Brahma | ब्रह्मा से
     api | even | भी
@@ -939,8 +939,8 @@
     jagat-nivāsa | O home of the universe | हे जगत के आश्रय
     tvam | you | आप
     akṣaram | the imperishable | अक्षर
-    sat | being | सत
-    asat | non-being | असत
+    sat | being | सत्
+    asat | non-being | असत्
     tat-param | beyond them | उनसे परे
     yat | that which is | जो है
 
@@ -950,7 +950,7 @@
     - त्वमादिदेवः पुरुषः पुराणस्त्वमस्य विश्वस्य परं निधानम्
     - वेत्तासि वेद्यं च परं च धाम त्वया ततं विश्वमनन्तरूप
   en: >-
-    You are the first God, the ancient Person. You are the final resting place of this universe. You are the knower, what is to be known, and the supreme abode. You pervade the universe, you of endless forms.
+    You are the first God, the ancient Person. You are the supreme resting place of this universe. You are the knower, what is to be known, and the supreme abode. O you of endless forms, the universe is pervaded by you.
   hi: >-
     आप आदिदेव और पुरातन पुरुष हैं। आप इस विश्व के परम आश्रय हैं। आप जानने वाले हैं, जानने योग्य हैं और परम धाम हैं। हे अनंतरूप, यह विश्व आपसे व्याप्त है।
   words: |
@@ -961,7 +961,7 @@
     tvam | you | आप
     asya | of this | इस
     viśvasya | of the universe | विश्व के
-    param | final | परम
+    param | supreme | परम
     nidhānam | resting place | आश्रय
     vettā | the knower | जानने वाले
     asi | you are | हैं
@@ -1044,7 +1044,7 @@
   en: >-
     Thinking of you as a friend, and not knowing this greatness of yours, I have rashly said such things as “Hey, Krishna! Hey, Yadava! Hey, friend!” out of carelessness or even affection.
   hi: >-
-    आपकी इस महिमा को न जानते हुए, आपको मित्र मानकर मैंने असावधानी से या प्रेम से भी ढिठाई के साथ “हे कृष्ण, हे यादव, हे सखा” जैसी बातें कही हैं।
+    आपकी इस महिमा को न जानते हुए, आपको मित्र मानकर मैंने ढिठाई से “हे कृष्ण, हे यादव, हे सखा” जैसी बातें कही हैं, चाहे असावधानी से कही हों या प्रेम से।
   words: |
     sakhā | a friend | मित्र
     iti | as | ऐसा
@@ -1077,7 +1077,7 @@
   en: >-
     And whenever I slighted you in jest, while playing, resting, sitting or eating, alone or in front of others, Achyuta, for that I ask forgiveness of you, who are beyond measure.
   hi: >-
-    और हे अच्युत, घूमते-फिरते, लेटते, बैठते या भोजन करते समय, अकेले में या दूसरों के सामने, हँसी में आपका जो अनादर हुआ, उसके लिए मैं आपसे क्षमा माँगता हूँ; आपकी कोई थाह नहीं है।
+    और हे अच्युत, घूमते-फिरते, लेटते, बैठते या भोजन करते समय, अकेले में या दूसरों के सामने, हँसी में मुझसे आपका जो अनादर हुआ, उसके लिए मैं आपसे, जिनकी कोई थाह नहीं, क्षमा माँगता हूँ।
   words: |
     yat | in whatever way | जो
     ca | and | और
@@ -1102,7 +1102,7 @@
     - पितासि लोकस्य चराचरस्य त्वमस्य पूज्यश्च गुरुर्गरीयान्
     - न त्वत्समोऽस्त्यभ्यधिकः कुतोऽन्यो लोकत्रयेऽप्यप्रतिमप्रभाव
   en: >-
-    You are the father of the world, of all that moves and does not move. You are worthy of its worship, and its greatest teacher. No one even in the three worlds is your equal; how could another be greater, you of matchless power?
+    You are the father of the world, of all that moves and does not move. You are worthy of its worship, and its greatest teacher. O you of matchless power, no one even in the three worlds is your equal; how could another be greater?
   hi: >-
     आप इस चराचर जगत के पिता हैं, इसके पूज्य और सबसे बड़े गुरु हैं। हे अनुपम प्रभाव वाले, तीनों लोकों में भी आपके समान कोई नहीं है, फिर दूसरा कोई आपसे बढ़कर कैसे होगा?
   words: |
@@ -1132,13 +1132,13 @@
     - तस्मात्प्रणम्य प्रणिधाय कायं प्रसादये त्वामहमीशमीड्यम्
     - पितेव पुत्रस्य सखेव सख्युः प्रियः प्रियायार्हसि देव सोढुम्
   en: >-
-    Therefore I bow, lay my body down, and ask your grace, Lord worthy of praise. Please bear with me, O God, as a father with his son, as a friend with his friend, as a lover with his beloved.
+    Therefore I bow, prostrate myself and ask your grace, Lord worthy of praise. Please bear with me, O God, as a father with his son, as a friend with his friend, as a lover with his beloved.
   hi: >-
-    इसलिए मैं शरीर को भूमि पर रखकर प्रणाम करता हूँ और स्तुति के योग्य आप ईश्वर से कृपा माँगता हूँ। हे देव, जैसे पिता पुत्र की, मित्र मित्र की और प्रेमी प्रिया की भूल सह लेता है, वैसे ही आप मेरी भूल सह लीजिए।
+    इसलिए मैं दंडवत होकर प्रणाम करता हूँ और स्तुति के योग्य आप ईश्वर से कृपा माँगता हूँ। हे देव, जैसे पिता पुत्र की, मित्र मित्र की और प्रेमी प्रिया की भूल सह लेता है, वैसे ही आप मेरी भूल सह लीजिए।
   words: |
     tasmāt | therefore | इसलिए
     praṇamya | having bowed | प्रणाम करके
-    praṇidhāya | having laid down | भूमि पर रखकर
+    praṇidhāya | having prostrated | भूमि पर झुकाकर
     kāyam | the body | शरीर को
     prasādaye | ask grace of | प्रसन्न करना चाहता हूँ
     tvām | you | आपको
@@ -1194,7 +1194,7 @@
   en: >-
     I wish to see you just as before, with your crown and mace, discus in hand. Take that same four-armed form, thousand-armed one, whose body is the universe.
   hi: >-
-    मैं आपको वैसे ही मुकुट पहने, गदा धारण किए और हाथ में चक्र लिए देखना चाहता हूँ। हे सहस्रबाहो, हे विश्वमूर्ते, उसी चतुर्भुज रूप में आ जाइए।
+    मैं आपको वैसे ही मुकुट पहने, गदा धारण किए और हाथ में चक्र लिए देखना चाहता हूँ। हे सहस्रबाहु, हे विश्वमूर्ति, उसी चतुर्भुज रूप में आ जाइए।
   words: |
     kirīṭinam | wearing a crown | मुकुटधारी
     gadinam | bearing a mace | गदाधारी
@@ -1211,7 +1211,7 @@
     catur-bhujena | four-armed | चार भुजाओं वाले
     sahasra-bāho | O thousand-armed one | हे हज़ार भुजाओं वाले
     bhava | appear | प्रकट होइए
-    viśva-mūrte | O embodiment of the universe | हे विश्वमूर्ते
+    viśva-mūrte | O embodiment of the universe | हे विश्वमूर्ति
 
 - verse: 47
   speaker: Krishna
@@ -1263,7 +1263,7 @@
     tapobhiḥ | through austerities | तपों से
     ugraiḥ | fierce | उग्र
     evam-rūpaḥ | in such a form | ऐसे रूप वाला
-    śakyaḥ | able | संभव हूँ
+    śakyaḥ | able | संभव
     aham | I am | मैं
     nṛ-loke | in the human world | मनुष्यलोक में
     draṣṭum | to be seen | देखा जाना
@@ -1276,9 +1276,9 @@
     - मा ते व्यथा मा च विमूढभावो दृष्ट्वा रूपं घोरमीदृङ्ममेदम्
     - व्यपेतभीः प्रीतमनाः पुनस्त्वं तदेव मे रूपमिदं प्रपश्य
   en: >-
-    Do not be distressed or bewildered at seeing this form of mine, so terrible. Free of fear and glad at heart, look again on this, that same form of mine as before.
+    Do not be distressed or bewildered at seeing this terrible form of mine. Free of fear and glad at heart, look once more: here is that same form I had before.
   hi: >-
-    मेरा यह ऐसा भयंकर रूप देखकर तुम्हें न व्यथा हो, न घबराहट। भय छोड़कर, प्रसन्न मन से तुम फिर मेरा यह वही रूप देखो।
+    मेरा ऐसा भयंकर रूप देखकर तुम्हें न व्यथा हो, न घबराहट। भय छोड़कर प्रसन्न मन से फिर देखो, यह मेरा वही पहले वाला रूप है।
   words: |
     mā | let there be no | न हो
     te | for you | तुम्हें
@@ -1309,9 +1309,9 @@
     - इत्यर्जुनं वासुदेवस्तथोक्त्वा स्वकं रूपं दर्शयामास भूयः
     - आश्वासयामास च भीतमेनं भूत्वा पुनः सौम्यवपुर्महात्मा
   en: >-
-    Having spoken to Arjuna in this way, Vasudeva showed his own form once more. Taking on his gentle appearance again, the great one comforted the frightened man.
+    Having spoken to Arjuna in this way, Vasudeva showed his own form once more. Taking on his gentle appearance again, the great one comforted him in his fear.
   hi: >-
-    अर्जुन से इस प्रकार कहकर वासुदेव ने फिर वैसा ही अपना रूप दिखाया, और उन महात्मा ने पुनः सौम्य शरीर धारण करके भयभीत अर्जुन को धीरज बँधाया।
+    अर्जुन से इस प्रकार कहकर वासुदेव ने फिर अपना रूप दिखाया, और उन महात्मा ने पुनः सौम्य शरीर धारण करके भयभीत अर्जुन को धीरज बँधाया।
   words: |
     iti | thus | इस प्रकार
     arjunam | to Arjuna | अर्जुन से
@@ -1399,7 +1399,7 @@
     na | nor | न
     ca | and | और
     ijyayā | through sacrifice | यज्ञ से
-    śakyaḥ | am able | संभव हूँ
+    śakyaḥ | am able | संभव
     evam-vidhaḥ | in this way | इस प्रकार का
     draṣṭum | to be seen | देखा जाना
     dṛṣṭavān | seen | देख चुके
@@ -1413,14 +1413,14 @@
     - भक्त्या त्वनन्यया शक्य अहमेवंविधोऽर्जुन
     - ज्ञातुं द्रष्टुं च तत्त्वेन प्रवेष्टुं च परन्तप
   en: >-
-    But through undivided devotion, Arjuna, I can be known and truly seen in this way, and entered into, scorcher of foes.
+    But through undivided devotion, Arjuna, I can be truly known and seen in this form, and entered into, scorcher of foes.
   hi: >-
     परंतु हे अर्जुन, हे परंतप, अनन्य भक्ति से मुझे इस रूप में तत्त्व से जाना और देखा जा सकता है, और मुझमें प्रवेश भी किया जा सकता है।
   words: |
     bhaktyā | through devotion | भक्ति से
     tu | but | परंतु
     ananyayā | undivided | अनन्य
-    śakyaḥ | am able | संभव हूँ
+    śakyaḥ | am able | संभव
     aham | I | मैं
     evam-vidhaḥ | in this way | इस प्रकार का
     arjuna | O Arjuna | हे अर्जुन
