@@ -4,7 +4,7 @@
     - तं तथा कृपयाविष्टमश्रुपूर्णाकुलेक्षणम्
     - विषीदन्तमिदं वाक्यमुवाच मधुसूदनः
   en: >-
-    As he sorrowed in this way, overcome by compassion, his eyes troubled and full of tears, Madhusudana spoke these words to him.
+    Arjuna was sorrowing in this way, overcome by compassion, his eyes troubled and full of tears, when Madhusudana spoke these words to him.
   hi: >-
     इस प्रकार करुणा से भरे, आँसुओं से डबडबाई व्याकुल आँखों वाले और विषाद में डूबे अर्जुन से मधुसूदन ने यह बात कही।
   words: |
@@ -35,7 +35,7 @@
     idam | this | यह
     viṣame | in a crisis | संकट की घड़ी में
     samupasthitam | has come | आ छाया
-    anārya-juṣṭam | favoured by the ignoble | अश्रेष्ठ लोगों का अपनाया हुआ
+    anārya-juṣṭam | favoured by the ignoble | ओछे लोगों का अपनाया हुआ
     asvargyam | not leading to heaven | स्वर्ग न देने वाला
     akīrti-karam | bringing disgrace | अपयश लाने वाला
     arjuna | O Arjuna | हे अर्जुन
@@ -46,7 +46,7 @@
     - क्लैब्यं मा स्म गमः पार्थ नैतत्त्वय्युपपद्यते
     - क्षुद्रं हृदयदौर्बल्यं त्यक्त्वोत्तिष्ठ परन्तप
   en: >-
-    Do not give in to cowardice, Partha; it does not become you. Cast off this petty weakness of heart and stand up, scorcher of foes.
+    Do not give in to cowardice, Partha; it is unworthy of you. Put this petty weakness out of your heart and get to your feet, scorcher of foes.
   hi: >-
     हे पार्थ, कायरता के वश में मत हो; यह तुम्हें शोभा नहीं देती। हे परंतप, हृदय की तुच्छ दुर्बलता छोड़कर उठ खड़े हो।
   words: |
@@ -123,7 +123,7 @@
     - न चैतद्विद्मः कतरन्नो गरीयो यद्वा जयेम यदि वा नो जयेयुः
     - यानेव हत्वा न जिजीविषामस्तेऽवस्थिताः प्रमुखे धार्तराष्ट्राः
   en: >-
-    Nor do we know which is better for us, that we should conquer them or that they should conquer us. The sons of Dhritarashtra stand facing us, the very men after killing whom we would not wish to live.
+    Nor do we know which is better for us, that we should conquer them or that they should conquer us. The sons of Dhritarashtra stand facing us, and if we killed them we would not wish to live.
   hi: >-
     हम यह भी नहीं जानते कि हमारे लिए क्या अधिक अच्छा है: हम उन्हें जीतें या वे हमें जीतें। जिन्हें मारकर हम जीना भी नहीं चाहेंगे, वे ही धृतराष्ट्र के पुत्र सामने खड़े हैं।
   words: |
@@ -215,9 +215,9 @@
     - एवमुक्त्वा हृषीकेशं गुडाकेशः परन्तप
     - न योत्स्य इति गोविन्दमुक्त्वा तूष्णीं बभूव ह
   en: >-
-    Having spoken in this way to Hrishikesha, scorcher of foes, Gudakesha told Govinda, “I will not fight,” and fell silent.
+    O scorcher of foes, when Gudakesha had spoken in this way to Hrishikesha, he told Govinda, “I will not fight,” and fell silent.
   hi: >-
-    हे परंतप, हृषीकेश से ऐसा कहने के बाद गुडाकेश ने गोविंद से कहा, “मैं युद्ध नहीं करूँगा,” और चुप हो गए।
+    हे परंतप, हृषीकेश से ऐसा कहने के बाद गुडाकेश ने गोविंद से कहा, “मैं युद्ध नहीं करूँगा।” फिर वे चुप हो गए।
   words: |
     evam | in this way | ऐसा
     uktvā | having spoken | कहकर
@@ -239,7 +239,7 @@
     - तमुवाच हृषीकेशः प्रहसन्निव भारत
     - सेनयोरुभयोर्मध्ये विषीदन्तमिदं वचः
   en: >-
-    As he sorrowed between the two armies, Bharata, Hrishikesha spoke these words to him, as if smiling.
+    O Bharata, as Arjuna sorrowed between the two armies, Hrishikesha seemed to smile, and spoke these words to him.
   hi: >-
     हे भारत, दोनों सेनाओं के बीच विषाद करते हुए अर्जुन से हृषीकेश ने मानो मुस्कराते हुए यह वचन कहा।
   words: |
@@ -262,7 +262,7 @@
     - अशोच्यानन्वशोचस्त्वं प्रज्ञावादांश्च भाषसे
     - गतासूनगतासूंश्च नानुशोचन्ति पण्डिताः
   en: >-
-    You have grieved for those who need no grief, and yet you speak words of wisdom. The wise grieve neither for the dead nor for the living.
+    You have grieved for those who need no grief, and yet you speak words of wisdom. The wise do not mourn for those whose life has gone, or for those whose life has not.
   hi: >-
     तुम उनके लिए शोक करते रहे हो जो शोक के योग्य नहीं हैं, और बातें प्रज्ञा की करते हो। ज्ञानी न उनके लिए शोक करते हैं जिनके प्राण चले गए, न उनके लिए जिनके प्राण नहीं गए।
   words: |
@@ -285,7 +285,7 @@
     - न त्वेवाहं जातु नासं न त्वं नेमे जनाधिपाः
     - न चैव न भविष्यामः सर्वे वयमतः परम्
   en: >-
-    There was never a time when I did not exist, nor you, nor these kings; and none of us will ever cease to be hereafter.
+    I have never been without existence, and neither have you or these kings. Nor will a day come when any of us is no more.
   hi: >-
     ऐसा कभी नहीं हुआ कि मैं नहीं था, तुम नहीं थे या ये राजा नहीं थे; और ऐसा भी नहीं है कि इसके बाद हम सब नहीं रहेंगे।
   words: |
@@ -317,9 +317,9 @@
     - देहिनोऽस्मिन्यथा देहे कौमारं यौवनं जरा
     - तथा देहान्तरप्राप्तिर्धीरस्तत्र न मुह्यति
   en: >-
-    Just as the embodied one passes through childhood, youth and old age in this body, so it passes into another body. A steady person is not bewildered by this.
+    Just as the embodied one passes through childhood, youth and old age in this body, so it gains another body. This does not confuse one who is steady.
   hi: >-
-    जैसे इस शरीर में देहधारी को बचपन, जवानी और बुढ़ापा आते हैं, वैसे ही उसे दूसरा शरीर मिलता है। धीर मनुष्य इस विषय में मोह में नहीं पड़ता।
+    जैसे देहधारी इस शरीर में बचपन, जवानी और बुढ़ापा पाता है, वैसे ही वह दूसरा शरीर पाता है। धीर मनुष्य इस विषय में मोह में नहीं पड़ता।
   words: |
     dehinaḥ | for the embodied one | देहधारी के
     asmin | in this | इस
@@ -361,7 +361,7 @@
     - यं हि न व्यथयन्त्येते पुरुषं पुरुषर्षभ
     - समदुःखसुखं धीरं सोऽमृतत्वाय कल्पते
   en: >-
-    For the person whom these do not trouble, best of men, who is steady and the same in pain and pleasure, is fit for immortality.
+    O best of men, the steady person whom these do not trouble, who stays the same in pain and pleasure, is indeed fit for immortality.
   hi: >-
     क्योंकि हे पुरुषश्रेष्ठ, दुःख और सुख में समान रहने वाले जिस धीर मनुष्य को ये व्याकुल नहीं करते, वह अमरता के योग्य होता है।
   words: |
@@ -384,7 +384,7 @@
     - नासतो विद्यते भावो नाभावो विद्यते सतः
     - उभयोरपि दृष्टोऽन्तस्त्वनयोस्तत्त्वदर्शिभिः
   en: >-
-    What is unreal has no being, and what is real never ceases to be. Those who see the truth have seen the final nature of both.
+    There is no existence for what is unreal, and no end of existence for what is real. Those who see the truth have seen the final nature of both.
   hi: >-
     असत् का अस्तित्व नहीं होता और सत् का अभाव नहीं होता। तत्त्व को देखने वालों ने इन दोनों का ही अंतिम सत्य देखा है।
   words: |
@@ -410,9 +410,9 @@
     - अविनाशि तु तद्विद्धि येन सर्वमिदं ततम्
     - विनाशमव्ययस्यास्य न कश्चित्कर्तुमर्हति
   en: >-
-    Know that to be indestructible by which all this is pervaded. No one can bring about the destruction of this changeless one.
+    But know that what pervades all this cannot be destroyed. It is changeless, and no one has the power to bring it to an end.
   hi: >-
-    अविनाशी तो उसे जानो, जिससे यह सब व्याप्त है। इस अविकारी का विनाश कोई नहीं कर सकता।
+    पर यह जान लो कि जो इस सबमें व्याप्त है, वह अविनाशी है। उस अविकारी को नष्ट करना किसी के वश में नहीं है।
   words: |
     avināśi | indestructible | अविनाशी
     tu | but | तो
@@ -487,9 +487,9 @@
     - न जायते म्रियते वा कदाचिन्नायं भूत्वा भविता वा न भूयः
     - अजो नित्यः शाश्वतोऽयं पुराणो न हन्यते हन्यमाने शरीरे
   en: >-
-    It is never born and it never dies; nor, having been, will it ever cease to be. Unborn, eternal, everlasting and ancient, it is not killed when the body is killed.
+    The Self is never born and never dies. It is not something that exists once and then is no more. It has no birth; it is eternal, everlasting and ancient. The body may be killed, but the Self is not.
   hi: >-
-    यह आत्मा न कभी जन्म लेती है, न मरती है; ऐसा भी नहीं कि यह होकर फिर न रहे। यह अजन्मा, नित्य, शाश्वत और पुरातन है। शरीर के मारे जाने पर भी यह नहीं मारी जाती।
+    यह आत्मा न कभी जन्म लेती है, न मरती है; ऐसा भी नहीं कि यह होकर फिर न रहे। यह जन्मरहित है, नित्य है, शाश्वत और पुरातन है। शरीर मारा जाता है, तब भी यह नहीं मारी जाती।
   words: |
     na | not | न
     jāyate | is born | जन्म लेती है
@@ -519,9 +519,9 @@
     - वेदाविनाशिनं नित्यं य एनमजमव्ययम्
     - कथं स पुरुषः पार्थ कं घातयति हन्ति कम्
   en: >-
-    If a person knows it to be indestructible, eternal, unborn and changeless, Partha, how and whom can that person kill, or cause to be killed?
+    When a person knows the Self to be indestructible, eternal, unborn and changeless, Partha, how could that person kill anyone, or have anyone killed?
   hi: >-
-    हे पार्थ, जो इसे अविनाशी, नित्य, अजन्मा और अविकारी जानता है, वह मनुष्य कैसे किसी को मरवा सकता है और कैसे किसी को मार सकता है?
+    हे पार्थ, जो इस आत्मा को अविनाशी, नित्य, अजन्मा और अविकारी जानता है, वह मनुष्य कैसे किसी को मरवा सकता है और कैसे किसी को मार सकता है?
   words: |
     veda | knows | जानता है
     avināśinam | as indestructible | अविनाशी
@@ -547,7 +547,7 @@
   en: >-
     Just as a person lays aside worn-out clothes and takes others that are new, so the embodied one lays aside worn-out bodies and passes into others that are new.
   hi: >-
-    जैसे मनुष्य पुराने वस्त्र छोड़कर दूसरे नए वस्त्र धारण कर लेता है, वैसे ही देही पुराने शरीर छोड़कर दूसरे नए शरीरों में चला जाता है।
+    वस्त्र पुराने पड़ जाने पर मनुष्य उन्हें उतारकर दूसरे नए वस्त्र पहन लेता है। उसी तरह देही जीर्ण हुए शरीरों को छोड़ देता है और दूसरे नए शरीर पा लेता है।
   words: |
     vāsāṃsi | clothes | वस्त्रों को
     jīrṇāni | worn-out | पुराने
@@ -572,9 +572,9 @@
     - नैनं छिन्दन्ति शस्त्राणि नैनं दहति पावकः
     - न चैनं क्लेदयन्त्यापो न शोषयति मारुतः
   en: >-
-    Weapons do not cut it, and fire does not burn it. Water does not wet it, and wind does not dry it.
+    Weapons do not cut the Self, and fire does not burn it. Water does not wet it, and wind does not dry it.
   hi: >-
-    इसे शस्त्र नहीं काटते, इसे आग नहीं जलाती, इसे जल नहीं भिगोता और वायु नहीं सुखाती।
+    इस आत्मा को शस्त्र नहीं काटते, इसे आग नहीं जलाती, इसे जल नहीं भिगोता और वायु नहीं सुखाती।
   words: |
     na | not | नहीं
     enam | it (the Self) | इसे (आत्मा को)
@@ -599,9 +599,9 @@
     - अच्छेद्योऽयमदाह्योऽयमक्लेद्योऽशोष्य एव च
     - नित्यः सर्वगतः स्थाणुरचलोऽयं सनातनः
   en: >-
-    It cannot be cut, it cannot be burnt, it cannot be wetted or dried. It is eternal, present everywhere, stable, unmoving and everlasting.
+    The Self cannot be cut, it cannot be burnt, it cannot be wetted or dried. It is eternal, present everywhere, stable, unmoving and everlasting.
   hi: >-
-    यह न काटी जा सकती है, न जलाई जा सकती है, न भिगोई और न सुखाई ही जा सकती है। यह नित्य, सर्वव्यापी, स्थिर, अचल और सनातन है।
+    यह आत्मा न काटी जा सकती है, न जलाई जा सकती है, न भिगोई और न सुखाई ही जा सकती है। यह नित्य, सर्वव्यापी, स्थिर, अचल और सनातन है।
   words: |
     acchedyaḥ | cannot be cut | काटी नहीं जा सकती
     ayam | this Self | यह आत्मा
@@ -624,9 +624,9 @@
     - अव्यक्तोऽयमचिन्त्योऽयमविकार्योऽयमुच्यते
     - तस्मादेवं विदित्वैनं नानुशोचितुमर्हसि
   en: >-
-    It is called unmanifest, beyond thought and beyond change. So, knowing it to be like this, you should not grieve.
+    The Self is called unmanifest, beyond thought and beyond change. So, knowing it to be like this, you should not grieve.
   hi: >-
-    यह अव्यक्त, अचिंत्य और विकाररहित कही जाती है। इसलिए इसे ऐसी जानकर तुम्हें शोक नहीं करना चाहिए।
+    यह आत्मा अव्यक्त, अचिंत्य और विकाररहित कही जाती है। इसलिए इसे ऐसा जानकर तुम्हें शोक नहीं करना चाहिए।
   words: |
     avyaktaḥ | unmanifest | अव्यक्त
     ayam | this Self | यह आत्मा
@@ -636,7 +636,7 @@
     ayam | it | यह
     ucyate | is called | कही जाती है
     tasmāt | therefore | इसलिए
-    evam | as such | ऐसी
+    evam | as such | ऐसा
     viditvā | having known | जानकर
     enam | it | इसे
     na | not | नहीं
@@ -649,9 +649,9 @@
     - अथ चैनं नित्यजातं नित्यं वा मन्यसे मृतम्
     - तथापि त्वं महाबाहो नैवं शोचितुमर्हसि
   en: >-
-    And if you think it is constantly born and constantly dies, even then, mighty-armed one, you should not grieve like this.
+    And if you think the Self is constantly born and constantly dies, even then, mighty-armed one, you should not grieve like this.
   hi: >-
-    और यदि तुम इसे सदा जन्म लेने वाली या सदा मरने वाली मानते हो, तो भी हे महाबाहु, तुम्हें इस प्रकार शोक नहीं करना चाहिए।
+    और यदि तुम इस आत्मा को सदा जन्म लेने वाली या सदा मरने वाली मानते हो, तो भी हे महाबाहु, तुम्हें इस प्रकार शोक नहीं करना चाहिए।
   words: |
     atha | if | यदि
     ca | and | और
@@ -722,9 +722,9 @@
     - आश्चर्यवत्पश्यति कश्चिदेनमाश्चर्यवद्वदति तथैव चान्यः
     - आश्चर्यवच्चैनमन्यः शृणोति श्रुत्वाप्येनं वेद न चैव कश्चित्
   en: >-
-    One sees it as a wonder; another likewise speaks of it as a wonder; another hears of it as a wonder. Yet even after hearing of it, no one really knows it.
+    One person sees the Self as a wonder; another likewise speaks of it as a wonder; another hears of it as a wonder. Yet even after hearing of it, no one really knows it.
   hi: >-
-    कोई इसे आश्चर्य की तरह देखता है, वैसे ही दूसरा आश्चर्य की तरह इसका वर्णन करता है, और कोई दूसरा इसे आश्चर्य की तरह सुनता है। और सुनकर भी कोई इसे जान नहीं पाता।
+    कोई इस आत्मा को आश्चर्य की तरह देखता है, वैसे ही दूसरा आश्चर्य की तरह इसका वर्णन करता है, और कोई दूसरा इसे आश्चर्य की तरह सुनता है। पर सुनकर भी कोई इसे जान नहीं पाता।
   words: |
     āścaryavat | as a wonder | आश्चर्य की तरह
     paśyati | sees | देखता है
@@ -807,9 +807,9 @@
     - यदृच्छया चोपपन्नं स्वर्गद्वारमपावृतम्
     - सुखिनः क्षत्रियाः पार्थ लभन्ते युद्धमीदृशम्
   en: >-
-    Happy are the warriors, Partha, who meet with such a battle, which comes unsought, an open door to heaven.
+    This battle has come of its own accord, a door to heaven standing open. Warriors who meet with one like it are fortunate, Partha.
   hi: >-
-    हे पार्थ, अपने आप आया हुआ और स्वर्ग के खुले द्वार जैसा ऐसा युद्ध भाग्यशाली क्षत्रिय ही पाते हैं।
+    हे पार्थ, यह युद्ध अपने आप सामने आया है और स्वर्ग का खुला द्वार है। ऐसा युद्ध भाग्यशाली क्षत्रिय ही पाते हैं।
   words: |
     yadṛcchayā | unsought | अपने आप
     ca | and | और
@@ -1046,7 +1046,7 @@
     - यामिमां पुष्पितां वाचं प्रवदन्त्यविपश्चितः
     - वेदवादरताः पार्थ नान्यदस्तीति वादिनः
   en: >-
-    The undiscerning utter this flowery speech, Partha, delighting in the letter of the Vedas and declaring, “There is nothing else.”
+    The undiscerning utter this flowery speech, Partha, delighting in the words of the Vedas and declaring, “There is nothing else.”
   hi: >-
     हे पार्थ, वेद के वचनों में ही रमे रहने वाले और “इसके सिवा कुछ नहीं है” कहने वाले अविवेकी लोग यह लुभावनी वाणी बोलते हैं।
   words: |
@@ -1126,7 +1126,7 @@
     - यावानर्थ उदपाने सर्वतः सम्प्लुतोदके
     - तावान्सर्वेषु वेदेषु ब्राह्मणस्य विजानतः
   en: >-
-    As much use as there is in a well when water is flooding on every side, so much is there in all the Vedas for a brahmin who truly knows.
+    For a brahmin who truly knows, all the Vedas are of as much use as a well when there is floodwater on every side.
   hi: >-
     सब ओर जल ही जल भरा होने पर कुएँ का जितना प्रयोजन रहता है, ज्ञानी ब्राह्मण के लिए सब वेदों का उतना ही प्रयोजन रहता है।
   words: |
@@ -1173,7 +1173,7 @@
     - योगस्थः कुरु कर्माणि सङ्गं त्यक्त्वा धनञ्जय
     - सिद्ध्यसिद्ध्योः समो भूत्वा समत्वं योग उच्यते
   en: >-
-    Do your actions grounded in yoga, Dhananjaya, letting go of attachment and remaining the same in success and failure. Evenness of mind is called yoga.
+    Do your actions grounded in yoga, Dhananjaya, letting go of attachment and remaining the same in success and failure. It is this evenness that is called yoga.
   hi: >-
     हे धनंजय, आसक्ति छोड़कर, सफलता और असफलता में समान रहते हुए, योग में स्थित होकर कर्म करो। समता को ही योग कहते हैं।
   words: |
@@ -1198,11 +1198,11 @@
   en: >-
     Mere action is far below the yoga of understanding, Dhananjaya. Seek refuge in understanding. Those whose motive is the fruit are to be pitied.
   hi: >-
-    हे धनंजय, बुद्धियोग की तुलना में निरा कर्म बहुत ही नीचा है। तुम बुद्धि में शरण खोजो; फल के लिए कर्म करने वाले दया के पात्र हैं।
+    हे धनंजय, बुद्धियोग की तुलना में निरा कर्म बहुत ही निम्न है। तुम बुद्धि में शरण खोजो; फल के लिए कर्म करने वाले दया के पात्र हैं।
   words: |
     dūreṇa | by far | बहुत
     hi | indeed | ही
-    avaram | lower | नीचा
+    avaram | lower | निम्न
     karma | action | कर्म
     buddhi-yogāt | than the yoga of understanding | बुद्धियोग से
     dhanañjaya | O Dhananjaya (Arjuna) | हे धनंजय (अर्जुन)
@@ -1305,7 +1305,7 @@
     - स्थितप्रज्ञस्य का भाषा समाधिस्थस्य केशव
     - स्थितधीः किं प्रभाषेत किमासीत व्रजेत किम्
   en: >-
-    Keshava, how is one described whose wisdom is steady and who is settled in meditation? How does a person of steady mind speak, how sit, how walk?
+    Keshava, how would you describe a person of steady wisdom, who is settled in meditation? How does someone of steady mind speak, and sit, and move about?
   hi: >-
     हे केशव, समाधि में स्थित, स्थिर प्रज्ञा वाले मनुष्य की क्या पहचान है? स्थिर बुद्धि वाला कैसे बोलता है, कैसे बैठता है और कैसे चलता है?
   words: |
@@ -1373,7 +1373,7 @@
   en: >-
     One who clings to nothing anywhere, and neither rejoices nor hates on meeting whatever good or ill may come, has wisdom that is firmly established.
   hi: >-
-    जो कहीं भी आसक्त नहीं है, और जो भी शुभ या अशुभ मिले, उसे पाकर न हर्षित होता है, न द्वेष करता है, उसकी प्रज्ञा स्थिर है।
+    जो कहीं भी आसक्त नहीं है और कुछ भी शुभ या अशुभ पाकर न हर्षित होता है, न द्वेष करता है, उसकी प्रज्ञा स्थिर है।
   words: |
     yaḥ | who | जो
     sarvatra | everywhere | सब जगह
@@ -1398,7 +1398,7 @@
   en: >-
     And when a person draws the senses back from their objects, as a tortoise draws in its limbs on every side, that person’s wisdom is firmly established.
   hi: >-
-    और जैसे कछुआ सब ओर से अपने अंग समेट लेता है, वैसे ही जब यह मनुष्य इंद्रियों को उनके विषयों से समेट लेता है, तब उसकी प्रज्ञा स्थिर होती है।
+    और जब मनुष्य इंद्रियों को उनके विषयों से उसी तरह खींच लेता है जैसे कछुआ हर ओर से अपने अंग भीतर कर लेता है, तब उसकी प्रज्ञा स्थिर होती है।
   words: |
     yadā | when | जब
     saṃharate | draws back | समेट लेता है
@@ -1420,7 +1420,7 @@
     - विषया विनिवर्तन्ते निराहारस्य देहिनः
     - रसवर्जं रसोऽप्यस्य परं दृष्ट्वा निवर्तते
   en: >-
-    Sense objects fall away from the embodied one who does not feed on them, but the taste for them remains. Even that taste falls away on seeing the Supreme.
+    Sense objects fall away from the embodied one who does not feed on them, but the taste for them remains. Even that taste falls away once one has seen the Supreme.
   hi: >-
     विषयों का सेवन न करने वाले देहधारी से विषय तो छूट जाते हैं, पर उनका रस नहीं छूटता। परम को देख लेने पर उसका वह रस भी छूट जाता है।
   words: |
@@ -1442,7 +1442,7 @@
     - यततो ह्यपि कौन्तेय पुरुषस्य विपश्चितः
     - इन्द्रियाणि प्रमाथीनि हरन्ति प्रसभं मनः
   en: >-
-    For the turbulent senses, son of Kunti, carry off by force the mind even of a discerning person who is striving.
+    For even when a discerning person strives, son of Kunti, the turbulent senses carry the mind off by force.
   hi: >-
     क्योंकि हे कुंतीपुत्र, मथ डालने वाली इंद्रियाँ प्रयत्न करते हुए विवेकी मनुष्य के मन को भी बलपूर्वक हर लेती हैं।
   words: |
@@ -1490,7 +1490,7 @@
   en: >-
     When a person dwells on sense objects, attachment to them grows. From attachment desire is born, and from desire anger arises.
   hi: >-
-    विषयों का चिंतन करते रहने वाले मनुष्य की उनमें आसक्ति हो जाती है। आसक्ति से कामना जन्म लेती है और कामना से क्रोध पैदा होता है।
+    जब मनुष्य विषयों के बारे में सोचता रहता है, तो उनमें आसक्ति जाग उठती है। आसक्ति से कामना जन्म लेती है और कामना से क्रोध पैदा होता है।
   words: |
     dhyāyataḥ | who dwells on | चिंतन करने वाले
     viṣayān | sense objects | विषयों का
@@ -1533,7 +1533,7 @@
   en: >-
     But a self-controlled person, who moves among sense objects with senses that are mastered and free of attraction and aversion, attains serenity.
   hi: >-
-    पर जिसका मन वश में है, वह राग-द्वेष से रहित और अपने अधीन इंद्रियों द्वारा विषयों में विचरता हुआ भी चित्त की प्रसन्नता पाता है।
+    पर जिसका मन वश में है, वह राग-द्वेष से रहित और अपने अधीन इंद्रियों द्वारा विषयों में विचरता हुआ चित्त की प्रसन्नता पाता है।
   words: |
     rāga-dveṣa-viyuktaiḥ | free of attraction and aversion | राग-द्वेष से रहित
     tu | but | पर
@@ -1572,21 +1572,21 @@
     - नास्ति बुद्धिरयुक्तस्य न चायुक्तस्य भावना
     - न चाभावयतः शान्तिरशान्तस्य कुतः सुखम्
   en: >-
-    The undisciplined person has no understanding, and the undisciplined person has no contemplation. Without contemplation there is no peace, and without peace, how can there be happiness?
+    The undisciplined person has neither understanding nor contemplation. Without contemplation there is no peace, and without peace, how can there be happiness?
   hi: >-
-    जो योगयुक्त नहीं है, उसमें न बुद्धि होती है और न ध्यान की भावना। भावना से रहित मनुष्य को शांति नहीं मिलती, और अशांत को सुख कहाँ?
+    जो योगयुक्त नहीं है, उसमें न बुद्धि होती है और न ध्यान। ध्यान न करने वाले को शांति नहीं मिलती, और अशांत को सुख कहाँ?
   words: |
     na | not | नहीं
     asti | there is | होती
     buddhiḥ | understanding | बुद्धि
-    ayuktasya | for the undisciplined | अयुक्त मनुष्य की
+    ayuktasya | for the undisciplined | योगरहित मनुष्य में
     na | not | नहीं
     ca | and | और
-    ayuktasya | for the undisciplined | अयुक्त मनुष्य की
-    bhāvanā | contemplation | ध्यान की भावना
+    ayuktasya | for the undisciplined | योगरहित मनुष्य में
+    bhāvanā | contemplation | ध्यान
     na | not | नहीं
     ca | and | और
-    abhāvayataḥ | for one without contemplation | भावना न करने वाले को
+    abhāvayataḥ | for one without contemplation | ध्यान न करने वाले को
     śāntiḥ | peace | शांति
     aśāntasya | for one without peace | अशांत को
     kutaḥ | from where | कहाँ से
@@ -1670,13 +1670,13 @@
   en: >-
     Waters flow into the ocean, which is always being filled and yet stands unmoved. One into whom all desires flow in the same way attains peace, not one who longs for the objects of desire.
   hi: >-
-    जैसे सब ओर से भरते रहने पर भी अचल रहने वाले समुद्र में जल समा जाते हैं, वैसे ही जिसमें सब कामनाएँ समा जाती हैं, वही शांति पाता है, भोगों की कामना करने वाला नहीं।
+    जैसे सब ओर से भरते रहने पर भी अचल रहने वाले समुद्र में जलधाराएँ समा जाती हैं, वैसे ही जिसमें सब कामनाएँ समा जाती हैं, वही शांति पाता है, भोगों की कामना करने वाला नहीं।
   words: |
     āpūryamāṇam | always being filled | सब ओर से भरते हुए
     acala-pratiṣṭham | standing unmoved | अचल स्थिति वाले
     samudram | the ocean | समुद्र में
-    āpaḥ | waters | जल
-    praviśanti | enter | समा जाते हैं
+    āpaḥ | waters | जलधाराएँ
+    praviśanti | enter | समा जाती हैं
     yadvat | just as | जैसे
     tadvat | in the same way | वैसे ही
     kāmāḥ | desires | कामनाएँ
