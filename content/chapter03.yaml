@@ -31,7 +31,7 @@
   en: >-
     With words that appear mixed, you seem to confuse my understanding. So decide, and tell me the one way by which I may reach the highest good.
   hi: >-
-    मिले-जुले से वचनों से आप मानो मेरी बुद्धि को भ्रम में डाल रहे हैं। इसलिए निश्चय करके वह एक बात कहिए, जिससे मैं कल्याण पा सकूँ।
+    आप मिले-जुले लगने वाले वचनों से मानो मेरी बुद्धि को भ्रम में डाल रहे हैं। इसलिए निश्चय करके वह एक बात कहिए, जिससे मैं कल्याण पा सकूँ।
   words: |
     vyāmiśreṇa | with mixed | मिले-जुले
     iva | seemingly | जैसे
@@ -57,13 +57,13 @@
   en: >-
     Long ago, sinless one, I taught a twofold path in this world: the yoga of knowledge for the followers of Sankhya, and the yoga of action for the yogis.
   hi: >-
-    हे निष्पाप, इस लोक में मैंने पहले दो प्रकार की निष्ठा बताई है: सांख्य के साधकों की ज्ञानयोग से और योगियों की कर्मयोग से।
+    हे निष्पाप, इस लोक में मैंने पूर्वकाल में दो प्रकार की निष्ठा बताई थी: सांख्य के साधकों की ज्ञानयोग से और योगियों की कर्मयोग से।
   words: |
     loke | in the world | लोक में
     asmin | in this | इस
     dvi-vidhā | twofold | दो प्रकार की
     niṣṭhā | path of commitment | निष्ठा
-    purā | long ago | पहले
+    purā | long ago | पूर्वकाल में
     proktā | was taught | बताई गई है
     mayā | by me | मेरे द्वारा
     anagha | O sinless one (Arjuna) | हे निष्पाप (अर्जुन)
@@ -198,9 +198,9 @@
     - यज्ञार्थात्कर्मणोऽन्यत्र लोकोऽयं कर्मबन्धनः
     - तदर्थं कर्म कौन्तेय मुक्तसङ्गः समाचर
   en: >-
-    This world is bound by action, unless the action is done for the sake of sacrifice. Act for that purpose, son of Kunti, free from attachment.
+    Action binds this world, all except action done as sacrifice. So act with that purpose, son of Kunti, free from attachment.
   hi: >-
-    यज्ञ के लिए किए गए कर्म को छोड़कर अन्य कर्मों से यह संसार बँधता है। हे कुंतीपुत्र, तुम आसक्ति से मुक्त होकर उसी के लिए भली भाँति कर्म करो।
+    यज्ञ के लिए किए गए कर्म को छोड़कर अन्य कर्मों से यह संसार बँधता है। हे कुंतीपुत्र, तुम आसक्ति से मुक्त होकर यज्ञ के लिए भली-भाँति कर्म करो।
   words: |
     yajña-arthāt | done for sacrifice | यज्ञ के लिए किए गए
     karmaṇaḥ | from action | कर्म से
@@ -212,7 +212,7 @@
     karma | action | कर्म
     kaunteya | O son of Kunti (Arjuna) | हे कुंतीपुत्र (अर्जुन)
     mukta-saṅgaḥ | free from attachment | आसक्ति से मुक्त होकर
-    samācara | perform well | भली भाँति करो
+    samācara | perform well | भली-भाँति करो
 
 - verse: 10
   speaker: Krishna
@@ -222,7 +222,7 @@
   en: >-
     In the beginning Prajapati brought forth creatures together with sacrifice, and said, “By this you shall multiply. Let this be the cow that yields all you desire.”
   hi: >-
-    आदि काल में प्रजापति ने यज्ञ के साथ प्रजाओं को रचकर कहा, “इससे तुम फलो-फूलो। यह तुम्हारी मनचाही कामनाएँ पूरी करने वाला हो।”
+    आदि काल में प्रजापति ने यज्ञ के साथ प्रजाओं को रचकर कहा, “इससे तुम फलो-फूलो। यह तुम्हें मनचाहे भोग देने वाली कामधेनु हो।”
   words: |
     saha-yajñāḥ | together with sacrifice | यज्ञ के साथ
     prajāḥ | creatures | प्रजाओं को
@@ -235,7 +235,7 @@
     eṣaḥ | this | यह
     vaḥ | for you | तुम्हारे लिए
     astu | let it be | हो
-    iṣṭa-kāma-dhuk | the cow yielding cherished desires | मनचाही कामनाएँ पूरी करने वाला
+    iṣṭa-kāma-dhuk | the cow yielding cherished desires | मनचाहे भोग देने वाली कामधेनु
 
 - verse: 11
   speaker: Krishna
@@ -410,7 +410,7 @@
     - नैव तस्य कृतेनार्थो नाकृतेनेह कश्चन
     - न चास्य सर्वभूतेषु कश्चिदर्थव्यपाश्रयः
   en: >-
-    He has nothing at all to gain here by what is done, or by what is left undone. Nor does he depend on any being for any purpose.
+    Such a person has nothing at all to gain here by what is done, or by what is left undone, and depends on no being for any purpose.
   hi: >-
     इस लोक में उसे न कर्म करने से कोई प्रयोजन है, न कर्म न करने से। और किसी भी प्रयोजन के लिए वह किसी प्राणी पर निर्भर नहीं रहता।
   words: |
@@ -438,14 +438,14 @@
   en: >-
     Therefore always do what must be done, without attachment. For a person who acts without attachment reaches the Supreme.
   hi: >-
-    इसलिए तुम अनासक्त रहकर निरंतर अपना कर्तव्य कर्म भली भाँति करो, क्योंकि अनासक्त होकर कर्म करने वाला मनुष्य परम पद पाता है।
+    इसलिए तुम अनासक्त रहकर निरंतर अपना कर्तव्य कर्म भली-भाँति करो, क्योंकि अनासक्त होकर कर्म करने वाला मनुष्य परम पद पाता है।
   words: |
     tasmāt | therefore | इसलिए
     asaktaḥ | unattached | अनासक्त रहकर
     satatam | always | निरंतर
     kāryam | that must be done | करने योग्य
     karma | the action | कर्म
-    samācara | perform well | भली भाँति करो
+    samācara | perform well | भली-भाँति करो
     asaktaḥ | unattached | अनासक्त होकर
     hi | for | क्योंकि
     ācaran | performing | करता हुआ
@@ -460,9 +460,9 @@
     - कर्मणैव हि संसिद्धिमास्थिता जनकादयः
     - लोकसङ्ग्रहमेवापि सम्पश्यन्कर्तुमर्हसि
   en: >-
-    For it was through action that Janaka and others reached perfection. Even if you look only to holding the world together, you ought to act.
+    For it was through action alone that Janaka and others reached perfection. Even if you look only to holding the world together, you ought to act.
   hi: >-
-    जनक आदि ने कर्म से ही पूर्ण सिद्धि पाई थी। लोक की व्यवस्था और भलाई को ही देखते हुए भी तुम्हें कर्म करना चाहिए।
+    जनक आदि ने कर्म से ही पूर्ण सिद्धि पाई थी। केवल लोक की व्यवस्था बनाए रखने की दृष्टि से भी तुम्हें कर्म करना चाहिए।
   words: |
     karmaṇā | through action | कर्म से
     eva | alone | ही
@@ -485,7 +485,7 @@
   en: >-
     Whatever a great person does, other people do the same. The world follows the standard that he sets.
   hi: >-
-    श्रेष्ठ मनुष्य जो-जो आचरण करता है, दूसरे लोग भी वही-वही करते हैं। वह जो आदर्श स्थापित करता है, संसार उसी का अनुसरण करता है।
+    जैसा आचरण श्रेष्ठ मनुष्य का होता है, ठीक वैसा ही दूसरे लोग भी करते हैं। वह जो आदर्श स्थापित करता है, संसार उसी का अनुसरण करता है।
   words: |
     yat | whatever | जो
     yat | whatever | जो भी
@@ -512,7 +512,7 @@
   en: >-
     In the three worlds, Partha, there is nothing that I must do, and nothing to gain that I have not gained. Yet I continue in action.
   hi: >-
-    हे पार्थ, तीनों लोकों में मेरा कोई कर्तव्य नहीं है, और न पाने योग्य कोई ऐसी वस्तु है जो मुझे प्राप्त न हो। फिर भी मैं कर्म में लगा ही रहता हूँ।
+    हे पार्थ, तीनों लोकों में मेरा कोई कर्तव्य नहीं है, और ऐसा भी कुछ नहीं है जो मुझे मिला न हो और पाना बाकी हो। फिर भी मैं कर्म में लगा ही रहता हूँ।
   words: |
     na | not | नहीं
     me | for me | मेरा
@@ -573,7 +573,7 @@
     karma | action | कर्म
     cet | if | यदि
     aham | I | मैं
-    saṅkarasya | of mixing and disorder | संकरता, अव्यवस्था का
+    saṅkarasya | of mixing and disorder | संकरता और अव्यवस्था का
     ca | and | और
     kartā | the maker | करने वाला
     syām | I would be | बनूँ
@@ -610,9 +610,9 @@
     - न बुद्धिभेदं जनयेदज्ञानां कर्मसङ्गिनाम्
     - जोषयेत्सर्वकर्माणि विद्वान्युक्तः समाचरन्
   en: >-
-    The wise one should not unsettle the understanding of the ignorant, who are attached to action. Acting steadfast in yoga, he should lead them to take joy in all their actions.
+    The wise one should not unsettle the understanding of the ignorant, who are attached to action. Steadfast in yoga as he acts, he should lead them to take joy in all their actions.
   hi: >-
-    ज्ञानी कर्म में आसक्त अज्ञानियों की बुद्धि में दुविधा पैदा न करे। वह स्वयं योगयुक्त होकर भली भाँति आचरण करते हुए उन्हें सब कर्मों में प्रीति से लगाए।
+    जो अज्ञानी कर्म में आसक्त हैं, उनकी बुद्धि में ज्ञानी दुविधा पैदा न करे। वह स्वयं योगयुक्त होकर भली-भाँति आचरण करते हुए उन्हें सब कर्मों में प्रीति से लगाए।
   words: |
     na | not | न
     buddhi-bhedam | an unsettling of understanding | बुद्धि में दुविधा
@@ -623,7 +623,7 @@
     sarva-karmāṇi | all actions | सब कर्म
     vidvān | the wise one | ज्ञानी
     yuktaḥ | steadfast in yoga | योगयुक्त होकर
-    samācaran | acting well | भली भाँति आचरण करता हुआ
+    samācaran | acting well | भली-भाँति आचरण करता हुआ
 
 - verse: 27
   speaker: Krishna
@@ -654,7 +654,7 @@
   en: >-
     But one who knows the truth about the divisions of gunas and actions, mighty-armed one, understands that gunas are acting upon gunas, and does not become attached.
   hi: >-
-    परंतु हे महाबाहु, जो गुणों और कर्मों के विभाग का तत्त्व जानता है, वह यह समझकर आसक्त नहीं होता कि गुण ही गुणों में कार्य कर रहे हैं।
+    परंतु हे महाबाहु, जो गुणों और कर्मों के विभाग का तत्त्व जानता है, वह समझता है कि गुण ही गुणों में कार्य कर रहे हैं, और इसलिए आसक्त नहीं होता।
   words: |
     tattva-vit | one who knows the truth | तत्त्व जानने वाला
     tu | but | परंतु
@@ -695,7 +695,7 @@
     - मयि सर्वाणि कर्माणि संन्यस्याध्यात्मचेतसा
     - निराशीर्निर्ममो भूत्वा युध्यस्व विगतज्वरः
   en: >-
-    Give up all actions to me, with your mind on the Self. Free from expectation and from the sense of “mine”, your fever gone, fight.
+    Give up all actions to me, with your mind on the Self. Be free from expectation and from the sense of “mine”, let your fever go, and fight.
   hi: >-
     आत्मा में लगे चित्त से सब कर्म मुझे सौंपकर, आशा और ममता से रहित होकर, संताप छोड़कर युद्ध करो।
   words: |
@@ -740,7 +740,7 @@
     - ये त्वेतदभ्यसूयन्तो नानुतिष्ठन्ति मे मतम्
     - सर्वज्ञानविमूढांस्तान्विद्धि नष्टानचेतसः
   en: >-
-    But those who find fault with this teaching of mine and do not practise it, know them to be deluded in all knowledge, thoughtless and lost.
+    But as for those who find fault with this teaching of mine and do not practise it, know that they are deluded in all knowledge, without sense, and lost.
   hi: >-
     परंतु जो मेरे इस मत में दोष निकालते हैं और इसका पालन नहीं करते, उन विवेकहीन लोगों को समस्त ज्ञान में भ्रमित और नष्ट हुआ जानो।
   words: |
@@ -756,7 +756,7 @@
     tān | them | उन्हें
     viddhi | know | जानो
     naṣṭān | lost | नष्ट हुआ
-    acetasaḥ | thoughtless | विवेकहीन
+    acetasaḥ | without sense | विवेकहीन
 
 - verse: 33
   speaker: Krishna
@@ -813,13 +813,13 @@
   en: >-
     One’s own dharma, even if imperfect, is better than another’s dharma done well. It is better to meet one’s end in one’s own dharma; another’s dharma brings fear.
   hi: >-
-    भली भाँति निभाए गए दूसरे के धर्म से अपना धर्म श्रेष्ठ है, चाहे उसमें कमी ही हो। अपने धर्म में मरना भी श्रेयस्कर है; दूसरे का धर्म भय लाता है।
+    भली-भाँति निभाए गए दूसरे के धर्म से अपना धर्म श्रेष्ठ है, चाहे उसमें कमी ही हो। अपने धर्म में मरना भी श्रेयस्कर है; दूसरे का धर्म भय लाता है।
   words: |
     śreyān | is better | श्रेष्ठ है
     sva-dharmaḥ | one’s own dharma | अपना धर्म
     viguṇaḥ | though imperfect | कमी वाला भी
     para-dharmāt | than another’s dharma | दूसरे के धर्म से
-    su-anuṣṭhitāt | done well | भली भाँति निभाए गए
+    su-anuṣṭhitāt | done well | भली-भाँति निभाए गए
     sva-dharme | in one’s own dharma | अपने धर्म में
     nidhanam | death | मरना
     śreyaḥ | is better | श्रेयस्कर है
@@ -856,7 +856,7 @@
     - काम एष क्रोध एष रजोगुणसमुद्भवः
     - महाशनो महापाप्मा विद्ध्येनमिह वैरिणम्
   en: >-
-    It is desire, it is anger, arising from the guna of rajas. It devours greatly and sins greatly. Know it as the enemy here.
+    It is desire, it is anger, arising from the guna of rajas. It is ravenous and deeply sinful. Know it as the enemy here.
   hi: >-
     यह कामना है, यही क्रोध है, जो रजोगुण से उत्पन्न होता है। यह बहुत खाने वाला और महापापी है। इस संसार में इसी को वैरी जानो।
   words: |
@@ -878,9 +878,9 @@
     - धूमेनाव्रियते वह्निर्यथादर्शो मलेन च
     - यथोल्बेनावृतो गर्भस्तथा तेनेदमावृतम्
   en: >-
-    As fire is covered by smoke and a mirror by dirt, as an unborn child is wrapped in its membrane, so is this covered by it.
+    As fire is covered by smoke and a mirror by dirt, as an unborn child is wrapped in its membrane, so this knowledge is covered by desire.
   hi: >-
-    जैसे धुएँ से आग और मैल से दर्पण ढक जाता है, और जैसे झिल्ली से गर्भ ढका रहता है, वैसे ही उससे यह ढका हुआ है।
+    जैसे धुएँ से आग और मैल से दर्पण ढक जाता है, और जैसे झिल्ली से गर्भ ढका रहता है, वैसे ही उस कामना से यह ज्ञान ढका हुआ है।
   words: |
     dhūmena | by smoke | धुएँ से
     āvriyate | is covered | ढक जाती है
@@ -904,9 +904,9 @@
     - आवृतं ज्ञानमेतेन ज्ञानिनो नित्यवैरिणा
     - कामरूपेण कौन्तेय दुष्पूरेणानलेन च
   en: >-
-    Knowledge is covered, son of Kunti, by this constant enemy of the wise, which takes the form of desire and is a fire hard to satisfy.
+    Desire is the form this enemy takes, son of Kunti, a fire hard to satisfy. It is the constant foe of the wise, and it covers knowledge.
   hi: >-
-    हे कुंतीपुत्र, ज्ञानी के इस नित्य वैरी ने ज्ञान को ढक रखा है, जो कामना के रूप में है और कठिनाई से तृप्त होने वाली आग है।
+    हे कुंतीपुत्र, ज्ञानी का यह नित्य वैरी कामना के रूप में है और कठिनाई से तृप्त होने वाली आग है। इसी ने ज्ञान को ढक रखा है।
   words: |
     āvṛtam | is covered | ढका हुआ है
     jñānam | knowledge | ज्ञान
@@ -925,9 +925,9 @@
     - इन्द्रियाणि मनो बुद्धिरस्याधिष्ठानमुच्यते
     - एतैर्विमोहयत्येष ज्ञानमावृत्य देहिनम्
   en: >-
-    The senses, the mind and the intellect are said to be its seat. Through these it covers knowledge and deludes the embodied one.
+    This enemy is said to dwell in the senses, the mind and the intellect. Through these it covers knowledge and deludes the embodied one.
   hi: >-
-    इंद्रियाँ, मन और बुद्धि इसके निवास-स्थान कहे जाते हैं। इन्हीं के द्वारा ज्ञान को ढककर यह देहधारी को मोह में डालता है।
+    इंद्रियाँ, मन और बुद्धि इस वैरी के निवास-स्थान कहे जाते हैं। इन्हीं के द्वारा ज्ञान को ढककर यह देहधारी को मोह में डालता है।
   words: |
     indriyāṇi | the senses | इंद्रियाँ
     manaḥ | the mind | मन
@@ -950,7 +950,7 @@
   en: >-
     Therefore, best of the Bharatas, first govern the senses, and then strike down this sinful thing that destroys knowledge and realisation.
   hi: >-
-    इसलिए हे भरतश्रेष्ठ, तुम पहले इंद्रियों को वश में करके ज्ञान और विज्ञान का नाश करने वाले इस पापी को अवश्य मार डालो।
+    इसलिए हे भरतश्रेष्ठ, तुम पहले इंद्रियों को वश में करके ज्ञान और विज्ञान का नाश करने वाली इस पापमयी कामना को अवश्य मार डालो।
   words: |
     tasmāt | therefore | इसलिए
     tvam | you | तुम
@@ -970,9 +970,9 @@
     - इन्द्रियाणि पराण्याहुरिन्द्रियेभ्यः परं मनः
     - मनसस्तु परा बुद्धिर्यो बुद्धेः परतस्तु सः
   en: >-
-    They say the senses are high. Higher than the senses is the mind, and higher than the mind is the intellect. But the one who is beyond the intellect is he.
+    They say the senses are high. Higher than the senses is the mind, and higher than the mind is the intellect. But what is beyond the intellect is the Self.
   hi: >-
-    इंद्रियों को श्रेष्ठ कहते हैं। इंद्रियों से श्रेष्ठ मन है, मन से श्रेष्ठ बुद्धि है, और जो बुद्धि से भी परे है, वही वह है।
+    इंद्रियों को श्रेष्ठ कहते हैं। इंद्रियों से श्रेष्ठ मन है, मन से श्रेष्ठ बुद्धि है, और जो बुद्धि से भी परे है, वह आत्मा है।
   words: |
     indriyāṇi | the senses | इंद्रियों को
     parāṇi | high | श्रेष्ठ
