@@ -82,15 +82,19 @@ export function createAudioCache({ audioFiles, rows }) {
     const path = getClipPath(clip);
     const check = { source: null, isUnreadable: false };
     fileChecks.set(path, check);
-    try {
-      check.source = await readSource(path);
-      if (fileChecks.get(path) !== check) return;
-      if (!check.source) discardClip(clip);
-      else if (isCached(clip)) rows.saveRow(clip, check.source);
-    } catch (error) {
+    const [{ value: source, reason: readError }] = await Promise.allSettled([readSource(path)]);
+    // The file was deleted or replaced during the read.
+    if (fileChecks.get(path) !== check) return;
+
+    if (readError) {
       // A read error does not prove that the file is bad, so it stays until a download replaces it.
-      console.warn(`Cannot read "${path}".`, error);
+      console.warn(`Cannot read "${path}".`, readError);
       check.isUnreadable = true;
+    } else if (source) {
+      check.source = source;
+      if (isCached(clip)) rows.saveRow(clip, source);
+    } else {
+      discardClip(clip);
     }
     notifyListeners();
   }

@@ -173,7 +173,12 @@ export function createClipPlaylist({ audioPlayer, metadata, onChange }) {
     // A seek that is still pending must not start the released player.
     status = 'paused';
     clearStartTimeout();
-    player.release();
+    try {
+      player.release();
+    } catch (releaseError) {
+      // Releasing is how every failure is handled, so it must not fail in turn.
+      console.warn('Cannot release the playlist.', releaseError);
+    }
   }
 
   return {
