@@ -4,6 +4,16 @@ import { voiceSchema } from './schemas.js';
 export const TEXT_SCALE_RANGE = { min: 0.85, max: 1.5, step: 0.05 };
 export const ANCHOR_KINDS = ['morningTea', 'bath', 'sleep', 'custom'];
 
+export const DEFAULT_SETTINGS = {
+  language: 'en',
+  voice: 'female',
+  textScale: 1,
+  anchorKind: 'morningTea',
+  anchor: '',
+  reminderOn: false,
+  reminderTime: '07:30',
+};
+
 const settingsSchema = v.object({
   language: v.picklist(['hi', 'en']),
   voice: voiceSchema,
@@ -20,15 +30,7 @@ export function createSettingsStore(persistence, deviceLanguage) {
     name: 'settings',
     version: 1,
     schema: settingsSchema,
-    defaultState: {
-      language: deviceLanguage === 'hi' ? 'hi' : 'en',
-      voice: 'female',
-      textScale: 1,
-      anchorKind: 'morningTea',
-      anchor: '',
-      reminderOn: false,
-      reminderTime: '07:30',
-    },
+    defaultState: { ...DEFAULT_SETTINGS, language: deviceLanguage === 'hi' ? 'hi' : 'en' },
   });
 
   function updateSettings(changes) {

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { useIsForeground } from '../../context/appModel.js';
 
@@ -20,6 +20,8 @@ export function PageCarousel({ pageCount, pageIndex, renderPage, onSwipe }) {
   const [initialIndex] = useState(pageIndex);
   const pageIndexes = useMemo(() => Array.from({ length: pageCount }, (_, index) => index), [pageCount]);
   const isForeground = useIsForeground();
+  // With an explicit size the pages mount in the first render, without waiting for a layout event.
+  const { width } = useWindowDimensions();
 
   const scrollToPage = useCallback(() => {
     const carousel = carouselRef.current;
@@ -45,7 +47,7 @@ export function PageCarousel({ pageCount, pageIndex, renderPage, onSwipe }) {
   return (
     <Carousel
       ref={carouselRef}
-      testID="page-carousel"
+      itemSize={width}
       style={styles.fill}
       data={pageIndexes}
       defaultIndex={initialIndex}
