@@ -152,7 +152,7 @@
     - तस्मात्सर्वेषु कालेषु मामनुस्मर युध्य च
     - मय्यर्पितमनोबुद्धिर्मामेवैष्यस्यसंशयम्
   en: >-
-    Therefore remember me at all times, and fight. With your mind and understanding offered to me, you will come to me alone, without doubt.
+    Therefore remember me at all times, and fight. With your mind and understanding offered to me, it is to me that you will come, without doubt.
   hi: >-
     इसलिए हर समय मेरा स्मरण करो और युद्ध भी करो। मन और बुद्धि मुझे अर्पित करके तुम निस्संदेह मुझे ही प्राप्त होगे।
   words: |

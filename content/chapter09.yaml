@@ -799,7 +799,7 @@
     - मन्मना भव मद्भक्तो मद्याजी मां नमस्कुरु
     - मामेवैष्यसि युक्त्वैवमात्मानं मत्परायणः
   en: >-
-    Keep your mind on me, be my devotee, worship me and bow to me. Joining yourself to me in this way, with me as your highest aim, you will come to me alone.
+    Keep your mind on me, be my devotee, worship me and bow to me. Joining yourself to me in this way, with me as your highest aim, you will surely come to me.
   hi: >-
     मुझमें मन लगाओ, मेरे भक्त बनो, मेरी पूजा करो और मुझे प्रणाम करो। इस प्रकार स्वयं को मुझसे जोड़कर और मुझे परम लक्ष्य मानकर तुम मुझे ही प्राप्त करोगे।
   words: |

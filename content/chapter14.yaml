@@ -103,7 +103,7 @@
   en: >-
     Sattva, rajas and tamas are the gunas born of nature. They bind the imperishable embodied one in the body, mighty-armed one.
   hi: >-
-    हे महाबाहो, सत्त्वगुण, रजोगुण और तमोगुण, प्रकृति से उत्पन्न ये गुण अविनाशी देही को शरीर में बाँधते हैं।
+    हे महाबाहु, सत्त्वगुण, रजोगुण और तमोगुण, प्रकृति से उत्पन्न ये गुण अविनाशी देही को शरीर में बाँधते हैं।
   words: |
     sattvam | sattva | सत्त्वगुण
     rajaḥ | rajas | रजोगुण
@@ -112,7 +112,7 @@
     guṇāḥ | the gunas | गुण
     prakṛti-sambhavāḥ | born of nature | प्रकृति से उत्पन्न
     nibadhnanti | bind | बाँधते हैं
-    mahā-bāho | O mighty-armed one (Arjuna) | हे महाबाहो (अर्जुन)
+    mahā-bāho | O mighty-armed one (Arjuna) | हे महाबाहु (अर्जुन)
     dehe | in the body | शरीर में
     dehinam | the embodied one | देही को
     avyayam | imperishable | अविनाशी
@@ -466,7 +466,7 @@
   en: >-
     Master, what marks show that someone has gone beyond these three gunas? How does he behave, and how does he pass beyond these three gunas?
   hi: >-
-    हे प्रभो, जो इन तीनों गुणों को पार कर चुका है, वह किन लक्षणों से युक्त होता है? उसका आचरण कैसा होता है, और वह इन तीनों गुणों को कैसे पार करता है?
+    हे प्रभु, जो इन तीनों गुणों को पार कर चुका है, वह किन लक्षणों से युक्त होता है? उसका आचरण कैसा होता है, और वह इन तीनों गुणों को कैसे पार करता है?
   words: |
     kaiḥ | with what | किन
     liṅgaiḥ | with marks | लक्षणों से
@@ -475,7 +475,7 @@
     etān | these | इन
     atītaḥ | one who has gone beyond | पार कर चुका मनुष्य
     bhavati | is | होता है
-    prabho | O master | हे प्रभो
+    prabho | O master | हे प्रभु
     kim-ācāraḥ | of what conduct | कैसे आचरण वाला
     katham | how | कैसे
     ca | and | और

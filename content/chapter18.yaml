@@ -1527,7 +1527,7 @@
     - सर्वधर्मान्परित्यज्य मामेकं शरणं व्रज
     - अहं त्वा सर्वपापेभ्यो मोक्षयिष्यामि मा शुचः
   en: >-
-    Let go of all dharmas and come to me alone for refuge. I will free you from all sins. Do not grieve.
+    Let go of all dharmas and seek your refuge only in me. I will free you from all sins. Do not grieve.
   hi: >-
     सब धर्मों को छोड़कर एक मेरी ही शरण में आ जाओ। मैं तुम्हें सब पापों से मुक्त कर दूँगा, शोक मत करो।
   words: |

@@ -33,15 +33,15 @@ export const MOOD_LISTS = {
     },
   },
   alone: {
-    verseIds: ['11.44', '13.16', '10.20', '7.7', '6.29', '6.30', '9.18', '9.26', '9.29', '18.65'],
+    verseIds: ['11.44', '10.20', '7.7', '6.29', '6.30', '9.18', '9.26', '9.22', '18.65'],
     title: { en: 'When you feel alone', hi: 'जब अकेलापन लगे' },
     introduction: {
-      en: 'Ten verses that begin with longing for a friend and find one close by.',
-      hi: 'दस श्लोक, जो एक मित्र की चाह से शुरू होते हैं और उसे पास ही पाते हैं।',
+      en: 'Nine verses that begin with longing for a friend and find one close by.',
+      hi: 'नौ श्लोक, जो एक मित्र की चाह से शुरू होते हैं और उसे पास ही पाते हैं।',
     },
   },
   afraid: {
-    verseIds: ['1.29', '11.45', '11.49', '2.40', '2.56', '4.10', '6.40', '9.22', '18.62', '18.66'],
+    verseIds: ['1.29', '11.49', '2.23', '2.40', '2.56', '4.10', '6.40', '9.22', '18.62', '18.66'],
     title: { en: 'When you are afraid', hi: 'जब डर लगे' },
     introduction: {
       en: 'Ten verses that begin with your fear and end in shelter.',
