@@ -48,6 +48,14 @@ export function RootNavigator() {
           name="AnchorEditor"
           getComponent={() => require('../screens/dailyPath/AnchorEditorScreen.js').AnchorEditorScreen}
         />
+        <Stack.Screen
+          name="Question"
+          getComponent={() => require('../screens/quiz/QuestionScreen.js').QuestionScreen}
+        />
+        <Stack.Screen
+          name="Results"
+          getComponent={() => require('../screens/quiz/ResultsScreen.js').ResultsScreen}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -24,6 +24,10 @@ function SettingsStack() {
         getComponent={() => require('../screens/settings/SettingsScreen.js').SettingsScreen}
       />
       <Stack.Screen
+        name="QuizHistory"
+        getComponent={() => require('../screens/quiz/HistoryScreen.js').HistoryScreen}
+      />
+      <Stack.Screen
         name="About"
         getComponent={() => require('../screens/about/AboutScreen.js').AboutScreen}
       />
@@ -43,6 +47,7 @@ export function TabNavigator() {
         name="DailyPathTab"
         getComponent={() => require('../screens/dailyPath/DailyPathScreen.js').DailyPathScreen}
       />
+      <Tab.Screen name="QuizTab" getComponent={() => require('../screens/quiz/QuizScreen.js').QuizScreen} />
       <Tab.Screen
         name="MyPaathTab"
         getComponent={() => require('../screens/myPaath/MyPaathScreen.js').MyPaathScreen}

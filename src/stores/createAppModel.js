@@ -1,3 +1,5 @@
+import { CHAPTERS } from '../data/chapters.js';
+import { getChapterVerses } from '../data/verses.js';
 import { createI18n } from '../i18n/createI18n.js';
 import { formatQueueTitle, formatReminderText, formatVerseReference } from '../i18n/formatters.js';
 import { createBookmarksStore } from './bookmarksStore.js';
@@ -5,6 +7,7 @@ import { createRecitation } from './createRecitation.js';
 import { createLifecycleStore } from './lifecycleStore.js';
 import { createPersistence } from './persistence.js';
 import { createPositionStore } from './positionStore.js';
+import { createQuiz } from './quiz/createQuiz.js';
 import { createReadMarksStore } from './readMarksStore.js';
 import { createReminderStore } from './reminderStore.js';
 import { createSettingsStore } from './settingsStore.js';
@@ -52,9 +55,17 @@ export function createAppModel(services) {
     getReminderText: (currentSettings) => formatReminderText(i18n.t, currentSettings),
   });
 
+  const quiz = createQuiz({
+    persistence,
+    storage: services.storage,
+    readMarks,
+    loadVerses: () => CHAPTERS.flatMap(({ number }) => getChapterVerses(number)),
+    onAnswer: (isCorrect) => services.haptics.signalAnswer(isCorrect),
+  });
+
   async function load() {
     await Promise.all([settings, position, readMarks, bookmarks, streak].map((store) => store.load()));
-    await recitation.load();
+    await Promise.all([recitation.load(), quiz.load()]);
     reminder.startSynchronizing();
     lifecycle.subscribeToForeground(() => {
       recitation.handleForeground();
@@ -74,6 +85,7 @@ export function createAppModel(services) {
     bookmarks,
     streak,
     reminder,
+    quiz,
     i18n,
     playback: recitation.playback,
     audioCache: recitation.audioCache,

@@ -4,6 +4,7 @@ import { usePlaybackState } from '../../context/appModel.js';
 import { contentColumn } from '../../theme/layout.js';
 import { spacing } from '../../theme/spacing.js';
 import { PlaybackNotice } from '../playback/PlaybackNotice.js';
+import { ChapterQuizPrompt } from './ChapterQuizPrompt.js';
 import { MiniPlayer } from './MiniPlayer.js';
 import { StorageProblemNotice } from './StorageProblemNotice.js';
 import { Toast } from './Toast.js';
@@ -25,6 +26,7 @@ export function Dock({ children }) {
           <StorageProblemNotice />
           <Toast />
           <PlaybackNotice />
+          <ChapterQuizPrompt />
           {children}
         </>
       )}

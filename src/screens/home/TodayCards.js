@@ -8,6 +8,7 @@ import { SummaryCard } from '../../components/SummaryCard.js';
 import { useAppModel, useToday } from '../../context/appModel.js';
 import { useIsNarrow } from '../../context/useIsNarrow.js';
 import { getCurrentStreak, isActiveToday } from '../../engine/streak.js';
+import { QuizCard } from './QuizCard.js';
 
 function StreakCard() {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ export function TodayCards() {
   return (
     <Grid columnCount={useIsNarrow() ? 1 : 2}>
       <StreakCard />
+      <QuizCard />
     </Grid>
   );
 }

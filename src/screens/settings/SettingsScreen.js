@@ -4,6 +4,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { Screen, ScrollContent } from '../../components/Screen.js';
 import { ScreenTitle } from '../../components/ScreenTitle.js';
 import { Section } from '../../components/Section.js';
+import { QuizSection } from './QuizSection.js';
 import { ReadingSection } from './ReadingSection.js';
 import { StorageSection } from './StorageSection.js';
 
@@ -15,6 +16,7 @@ export function SettingsScreen({ navigation }) {
         <ScreenTitle title={t('tabs.settings')} />
         <ReadingSection />
         <StorageSection />
+        <QuizSection />
         <Section title={t('settings.aboutHeading')}>
           <Card>
             <ListRow

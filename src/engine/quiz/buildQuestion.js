@@ -1,0 +1,80 @@
+import { CHAPTERS } from '../../data/chapters.js';
+import { SPEAKERS } from '../../data/speakers.js';
+import { countSyllables } from '../devanagari.js';
+import { createQuestionKey } from './questionKey.js';
+import { haveSimilarLines, haveSimilarMeanings } from './similarity.js';
+
+export const OPTION_COUNT = 4;
+
+// Distractors are drawn from this many meanings, those nearest in length to the correct one.
+const MEANING_POOL_SIZE = 40;
+// A line has 16 syllables in the anushtubh metre and 22 in the trishtubh, give or take an irregular one.
+const MIN_TRISHTUBH_SYLLABLE_COUNT = 20;
+
+/** Returns the correct option of a question: a verse id, a speaker or a chapter number. */
+export function getCorrectOption(kind, verse) {
+  if (kind === 'speaker') return verse.speaker;
+  return kind === 'meaning' || kind === 'nextLine' ? verse.id : verse.chapter;
+}
+
+/** Returns the ids of `verse` and of the first `candidates` that conflict with no verse chosen before. */
+function collectVerseOptions(verse, candidates, haveConflict) {
+  const chosenVerses = [verse];
+  for (const candidate of candidates) {
+    if (chosenVerses.some((chosenVerse) => haveConflict(chosenVerse, candidate))) continue;
+    chosenVerses.push(candidate);
+    if (chosenVerses.length === OPTION_COUNT) return chosenVerses.map(({ id }) => id);
+  }
+  throw new Error(`Verse ${verse.id} has fewer than ${OPTION_COUNT - 1} distractors.`);
+}
+
+function chooseMeaningOptions(verse, otherVerses, random) {
+  const getLengthDifference = ({ meaningEn, meaningHi }) =>
+    Math.abs(meaningEn.length - verse.meaningEn.length) + Math.abs(meaningHi.length - verse.meaningHi.length);
+  const nearestFirst = [...otherVerses].sort(
+    (first, second) => getLengthDifference(first) - getLengthDifference(second),
+  );
+  const candidates = [
+    ...random.shuffleItems(nearestFirst.slice(0, MEANING_POOL_SIZE)),
+    ...nearestFirst.slice(MEANING_POOL_SIZE),
+  ];
+  return collectVerseOptions(verse, candidates, haveSimilarMeanings);
+}
+
+function isTrishtubh(verse) {
+  return countSyllables(verse.lines[1]) >= MIN_TRISHTUBH_SYLLABLE_COUNT;
+}
+
+function chooseLineOptions(verse, otherVerses, random) {
+  return collectVerseOptions(
+    verse,
+    random.shuffleItems(otherVerses),
+    (first, second) => isTrishtubh(first) !== isTrishtubh(second) || haveSimilarLines(first, second),
+  );
+}
+
+function chooseChapterOptions(verse, _otherVerses, random) {
+  const otherChapters = CHAPTERS.map(({ number }) => number).filter((number) => number !== verse.chapter);
+  return [verse.chapter, ...random.shuffleItems(otherChapters).slice(0, OPTION_COUNT - 1)];
+}
+
+const OPTION_CHOOSERS = {
+  meaning: chooseMeaningOptions,
+  speaker: () => SPEAKERS,
+  chapter: chooseChapterOptions,
+  nextLine: chooseLineOptions,
+  chapterName: chooseChapterOptions,
+};
+
+/**
+ * Returns `{ key, options, correctIndex }`, with distractors from `otherVerses`. The options are references
+ * and hold no text, so a stored question follows the language and any later correction of a verse.
+ */
+export function buildQuestion(kind, verse, otherVerses, random) {
+  const options = random.shuffleItems(OPTION_CHOOSERS[kind](verse, otherVerses, random));
+  return {
+    key: createQuestionKey(kind, verse),
+    options,
+    correctIndex: options.indexOf(getCorrectOption(kind, verse)),
+  };
+}
