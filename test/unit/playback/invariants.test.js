@@ -138,9 +138,9 @@ async function expectRecovery(rig) {
   expect(rig.getState().status).not.toBe('loading');
   expect(rig.chapterDownload.state.getState().status).not.toBe('downloading');
 
-  rig.playback.play({ verseId: '9.22', mood: null });
+  rig.playback.play({ verseId: '7.7', mood: null });
   await advanceTime(500);
-  expect(phone.getSoundingClip()?.verseId).toBe('9.22');
+  expect(phone.getSoundingClip()?.verseId).toBe('7.7');
 
   const cachedPaths = listRows(rig).map(getClipPath).sort();
   await rig.restartApp();
