@@ -31,9 +31,14 @@ function validateEntry(chapterNumber, verseNumber, rawEntry) {
 
 /** Compiles one chapter's YAML. Returns `{ json, errors }`; `json` is set only when `errors` is empty. */
 export function compileChapter(chapterNumber, yamlText) {
-  const document = parseDocument(yamlText);
-  if (document.errors.length > 0) {
-    return { errors: document.errors.map((error) => error.message) };
+  // The parser misreads a list that directly follows a byte order mark.
+  const source = yamlText.replace(/^\ufeff/, '');
+  const document = parseDocument(source);
+  // Later syntax errors are usually consequences of the first.
+  const [syntaxError] = document.errors;
+  if (syntaxError) {
+    const verseNumber = source.slice(0, syntaxError.pos[0]).match(/^- verse:/gm)?.length ?? 1;
+    return { errors: [`verse ${chapterNumber}.${verseNumber}: ${syntaxError.message}`] };
   }
   const rawEntries = document.toJS();
   if (!Array.isArray(rawEntries)) {

@@ -1,6 +1,7 @@
 import { Text } from 'react-native';
 import { colors } from '../theme/colors.js';
 import { getTextStyle, hasDevanagari } from '../theme/textStyle.js';
+import { DEVANAGARI_BASELINE_SHIFT_EM } from '../theme/typography.js';
 
 /**
  * All of the app's text. The font follows the script of `children`, which is a string or a number.
@@ -17,14 +18,12 @@ export function AppText({
   ...textProps
 }) {
   const isDevanagari = hasDevanagari(String(children));
+  const textStyle = getTextStyle({ variant, isDevanagari, face, scale });
+  const top = isDevanagari ? Math.round(textStyle.fontSize * DEVANAGARI_BASELINE_SHIFT_EM) : 0;
   return (
     <Text
       accessibilityLanguage={isDevanagari ? 'hi' : undefined}
-      style={[
-        getTextStyle({ variant, isDevanagari, face, scale }),
-        { color: colors[color], textAlign: align },
-        style,
-      ]}
+      style={[textStyle, { top, color: colors[color], textAlign: align }, style]}
       {...textProps}
     >
       {children}

@@ -18,6 +18,7 @@ export function Button({ label, icon, variant = 'primary', disabled, style, ...t
   const { background, border, content } = VARIANTS[disabled ? 'disabled' : variant];
   return (
     <Touchable
+      aria-label={label}
       disabled={disabled}
       style={[styles.button, { backgroundColor: colors[background], borderColor: colors[border] }, style]}
       {...touchableProps}

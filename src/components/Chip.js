@@ -8,7 +8,11 @@ import { Touchable } from './Touchable.js';
 
 export function Chip({ icon, label, isSelected = false, style, ...touchableProps }) {
   return (
-    <Touchable style={[styles.chip, isSelected && styles.selected, style]} {...touchableProps}>
+    <Touchable
+      aria-label={label}
+      style={[styles.chip, isSelected && styles.selected, style]}
+      {...touchableProps}
+    >
       <Icon name={icon} size={18} />
       <AppText variant="control" face={isSelected ? 'semibold' : 'regular'} style={styles.label}>
         {label}

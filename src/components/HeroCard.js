@@ -18,7 +18,7 @@ export function HeroCard({ style, children }) {
         style={[styles.card, style]}
       >
         <View style={styles.mandala}>
-          <Mandala size={240} opacity={0.22} color={colors.onPrimaryAccent} />
+          <Mandala size={240} opacity={0.18} color={colors.onPrimaryAccent} />
         </View>
         {children}
       </LinearGradient>

@@ -11,8 +11,9 @@ import { Touchable } from './Touchable.js';
  */
 export function ListRow({ icon, leading, title, subtitle, trailing, onPress, style, ...containerProps }) {
   const Container = onPress ? Touchable : View;
+  const label = onPress && [title, subtitle].filter(Boolean).join(', ');
   return (
-    <Container onPress={onPress} style={[styles.row, style]} {...containerProps}>
+    <Container onPress={onPress} aria-label={label} style={[styles.row, style]} {...containerProps}>
       {icon ? <IconTile icon={icon} /> : leading}
       <View style={styles.text}>
         <AppText variant="rowTitle">{title}</AppText>

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginLeft: spacing.md,
   },
-  message: { flexShrink: 1, paddingVertical: spacing.sm },
+  message: { flexShrink: 1, paddingVertical: 10 },
   action: { paddingHorizontal: 0 },
 });

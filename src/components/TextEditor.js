@@ -118,6 +118,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.accentText,
     borderRadius: radii.md,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.textPrimary,
     backgroundColor: colors.surface,

@@ -30,7 +30,13 @@ function TabButton({ route, isSelected, navigation }) {
   }
 
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
+    <Touchable
+      role="tab"
+      aria-label={t(labelKey)}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
+    >
       <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
         <Icon name={isSelected ? selectedIcon : icon} color={color} />
       </View>

@@ -26,7 +26,8 @@ function decodeValue(text, { version, schema, migrations = {} }) {
 export function createPersistence(storage) {
   // `kind` is one of readFailed, corrupt, newerVersion and writeFailed.
   const problems = createStore(() => ({ kindByName: {} }));
-  const failedWrites = new Set();
+  // Maps the `flush` function of each store with an unsaved change to the store's name.
+  const failedWrites = new Map();
 
   function reportProblem(name, kind) {
     problems.setState(({ kindByName }) => ({ kindByName: { ...kindByName, [name]: kind } }));
@@ -56,12 +57,12 @@ export function createPersistence(storage) {
       try {
         if (state !== savedState) await storage.setItem(storageKey, JSON.stringify({ version, data: state }));
       } catch {
-        failedWrites.add(flush);
+        failedWrites.set(flush, name);
         reportProblem(name, 'writeFailed');
         return false;
       }
       savedState = state;
-      if (failedWrites.delete(flush)) dismissProblem(name);
+      if (failedWrites.delete(flush) && ![...failedWrites.values()].includes(name)) dismissProblem(name);
       return true;
     }
 
@@ -115,7 +116,7 @@ export function createPersistence(storage) {
   }
 
   function retryFailedWrites() {
-    return Promise.all([...failedWrites].map((flush) => flush()));
+    return Promise.all([...failedWrites.keys()].map((flush) => flush()));
   }
 
   return { createPersistedStore, problems, dismissProblem, retryFailedWrites };

@@ -44,9 +44,9 @@ export const MANDALA = {
   viewBox: '-101 -101 202 202',
   outerPath: [
     createCirclePath(100),
-    createPetalRingPath({ petalCount: 36, base: 79, tip: 97, halfWidth: 5.5 }),
+    createPetalRingPath({ petalCount: 36, base: 79, tip: 97, halfWidth: 4.4 }),
     createCirclePath(76),
-    createPetalRingPath({ petalCount: 24, base: 48, tip: 73, halfWidth: 7 }),
+    createPetalRingPath({ petalCount: 24, base: 48, tip: 73, halfWidth: 5.6 }),
     createCirclePath(45),
   ].join(''),
   centerPath: [

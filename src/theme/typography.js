@@ -14,6 +14,9 @@ export const FONT_FAMILIES = {
 // Android clips Devanagari vowel marks below this ratio of line height to font size.
 export const MIN_DEVANAGARI_LINE_RATIO = 1.6;
 
+// The font reserves a deep descent for stacked conjuncts, which lifts its letters above the line's centre.
+export const DEVANAGARI_BASELINE_SHIFT_EM = 0.15;
+
 export const textVariants = {
   verse: { fontSize: 26, lineHeight: 45 },
   verseLine: { fontSize: 18, lineHeight: 31 },

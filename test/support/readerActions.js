@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { parseVerseId } from '../../src/data/verseIds.js';
-import { pressButton, pressTab } from './renderApp.js';
+import { advanceTime, createDevice, pressButton, pressTab, renderApp } from './renderApp.js';
+import { createPositionEntry } from './storageEntries.js';
 
 /** Opens `verseId` from Home as a user would: its chapter row, then the verse sheet. */
 export async function openVerseFromHome(verseId) {
@@ -20,4 +21,21 @@ export function getReaderVerseId() {
     name: /Go to a verse/,
   }).props;
   return label.match(/\d+/g).join('.');
+}
+
+/** Launches the app with `position` stored, and opens the reader there. Returns the device. */
+export async function launchInReader(position, deviceOptions) {
+  const device = createDevice({
+    ...deviceOptions,
+    storageEntries: { ...createPositionEntry(position), ...deviceOptions?.storageEntries },
+  });
+  await renderApp(device);
+  await pressButton(/Continue reading/);
+  return device;
+}
+
+/** Presses Listen and waits for the clip to download and start. */
+export async function startListening() {
+  await pressButton('Listen');
+  await advanceTime(500);
 }

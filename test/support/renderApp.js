@@ -16,6 +16,7 @@ import { createMemoryStorage } from '../fakes/memoryStorage.js';
 import { createFakePhone } from '../fakes/phone.js';
 import { createFakeReminders } from '../fakes/reminders.js';
 
+export const CLIP_DURATION_MS = 5000;
 const SETTLE_MS = 50;
 const appStateListeners = new Set();
 
@@ -37,7 +38,7 @@ export function createDevice({
   storageEntries = {},
   now = '2027-01-11T09:00',
   deviceLanguage = 'en',
-  clipDurationMs = 5000,
+  clipDurationMs = CLIP_DURATION_MS,
 } = {}) {
   jest.useFakeTimers({ now: new Date(now) });
   AppState.addEventListener.mockImplementation((eventName, listener) => {
@@ -86,10 +87,15 @@ export function pressTab(name) {
   return pressElement(screen.getByRole('tab', { name }));
 }
 
-/** `appState` is 'active' or 'background'. */
-export async function changeAppState(appState) {
-  await act(() => appStateListeners.forEach((listener) => listener(appState)));
+/** Runs `callback`, which stands for an event from the system, and lets the app respond. */
+export async function runInApp(callback) {
+  await act(callback);
   await settleScreen();
+}
+
+/** `appState` is 'active' or 'background'. */
+export function changeAppState(appState) {
+  return runInApp(() => appStateListeners.forEach((listener) => listener(appState)));
 }
 
 export function readStoredData({ storage }, key) {

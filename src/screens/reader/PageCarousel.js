@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { useIsForeground } from '../../context/appModel.js';
@@ -13,35 +13,37 @@ function configurePanGesture(gesture) {
   gesture.config.touchAction = 'pan-y';
 }
 
-/** A controlled pager: it shows `pageIndex`, and calls `onSwipe(index)` only for the user's own swipes. */
+/**
+ * A controlled pager: it shows `pageIndex`, and calls `onSwipe(index)` only for the user's own swipes.
+ * The carousel hides the other pages from screen readers.
+ */
 export function PageCarousel({ pageCount, pageIndex, renderPage, onSwipe }) {
   const carouselRef = useRef(null);
+  // The carousel reports a swipe and a `scrollTo` alike, but starts the latter synchronously.
+  const isCommandedRef = useRef(false);
   const isSwipingRef = useRef(false);
   const [initialIndex] = useState(pageIndex);
+  const [settledIndex, setSettledIndex] = useState(pageIndex);
   const pageIndexes = useMemo(() => Array.from({ length: pageCount }, (_, index) => index), [pageCount]);
   const isForeground = useIsForeground();
   // With an explicit size the pages mount in the first render, without waiting for a layout event.
   const { width } = useWindowDimensions();
 
-  const scrollToPage = useCallback(() => {
-    const carousel = carouselRef.current;
-    carousel.scrollTo({ index: pageIndex, animated: Math.abs(carousel.getCurrentIndex() - pageIndex) === 1 });
-  }, [pageIndex]);
-
-  // Animations do not run in the background, so the carousel catches up on return.
+  // Runs again when an outdated animation settles, and on return from the background, where none runs.
   useEffect(() => {
-    if (!isForeground) return;
-    scrollToPage();
-    // `scrollTo` also calls `onScrollStart`, synchronously.
-    isSwipingRef.current = false;
-  }, [scrollToPage, isForeground]);
+    if (!isForeground || settledIndex === pageIndex) return;
+    isCommandedRef.current = true;
+    carouselRef.current.scrollTo({ index: pageIndex, animated: Math.abs(settledIndex - pageIndex) === 1 });
+    isCommandedRef.current = false;
+  }, [pageIndex, settledIndex, isForeground]);
+
+  function handleScrollStart() {
+    isSwipingRef.current = !isCommandedRef.current;
+  }
 
   function handleSnap(index) {
-    if (index !== pageIndex) {
-      if (isSwipingRef.current) onSwipe(index);
-      else scrollToPage();
-    }
-    isSwipingRef.current = false;
+    setSettledIndex(index);
+    if (isSwipingRef.current) onSwipe(index);
   }
 
   return (
@@ -55,15 +57,9 @@ export function PageCarousel({ pageCount, pageIndex, renderPage, onSwipe }) {
       animation={ANIMATION}
       renderWindowSize={RENDER_WINDOW_SIZE}
       onConfigurePanGesture={configurePanGesture}
-      onScrollStart={() => {
-        isSwipingRef.current = true;
-      }}
+      onScrollStart={handleScrollStart}
       onSnapToItem={handleSnap}
-      renderItem={({ index }) => (
-        <View style={styles.fill} aria-hidden={index !== pageIndex}>
-          {renderPage(index)}
-        </View>
-      )}
+      renderItem={({ index }) => <View style={styles.fill}>{renderPage(index)}</View>}
     />
   );
 }

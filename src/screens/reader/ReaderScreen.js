@@ -18,7 +18,7 @@ function Reader({ initialVerseId, mood, onJump }) {
   function renderPage(index) {
     const verseId = page.verseIds[index];
     return verseId ? (
-      <VersePage verseId={verseId} />
+      <VersePage verseId={verseId} isCurrent={index === page.index} />
     ) : (
       <EndPage mood={mood} onRestart={() => onJump('1.1')} />
     );

@@ -20,14 +20,15 @@ function groupPadasBySpeaker({ speaker, firstLineSpeaker, padas }) {
   ];
 }
 
-export const VersePage = memo(function VersePage({ verseId }) {
+// Memoised, so that turning a page does not render its neighbours again.
+const VerseContent = memo(function VerseContent({ verseId }) {
   const { t } = useTranslation();
   const language = useSetting('language');
   const textScale = useSetting('textScale');
   const verse = getVerse(verseId);
 
   return (
-    <ScrollView contentContainerStyle={styles.page}>
+    <>
       {groupPadasBySpeaker(verse).map(({ speaker, padas }) => (
         <View key={speaker} style={styles.speech}>
           <AppText variant="label" color="accentText" align="center">
@@ -50,9 +51,17 @@ export const VersePage = memo(function VersePage({ verseId }) {
       <Section title={t('reader.wordByWord')}>
         <WordCells words={verse.words} language={language} textScale={textScale} />
       </Section>
-    </ScrollView>
+    </>
   );
 });
+
+export function VersePage({ verseId, isCurrent }) {
+  return (
+    <ScrollView tabIndex={isCurrent ? 0 : -1} contentContainerStyle={styles.page}>
+      <VerseContent verseId={verseId} />
+    </ScrollView>
+  );
+}
 
 const styles = StyleSheet.create({
   page: { ...contentColumn, gap: spacing.md, padding: spacing.xl, paddingTop: spacing.lg },

@@ -20,6 +20,8 @@ export async function dragHorizontally(page, { from, deltaX, whileHeld }) {
   const STEP_COUNT = 8;
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  // Chromium treats a drag to the right as its Back gesture while there is a page to go back to.
+  await session.send('Page.resetNavigationHistory');
   await sendTouch('touchStart', [from]);
   for (let step = 1; step <= STEP_COUNT; step++) {
     await sendTouch('touchMove', [{ x: from.x + (deltaX * step) / STEP_COUNT, y: from.y }]);
