@@ -6,8 +6,8 @@ import { haveSimilarLines, haveSimilarMeanings } from './similarity.js';
 
 export const OPTION_COUNT = 4;
 
-// Distractors are drawn from this many meanings, those nearest in length to the correct one.
-const MEANING_POOL_SIZE = 40;
+// In characters, of the English and the Hindi meaning together.
+const LENGTH_BAND_WIDTH = 20;
 // A line has 16 syllables in the anushtubh metre and 22 in the trishtubh, give or take an irregular one.
 const MIN_TRISHTUBH_SYLLABLE_COUNT = 20;
 
@@ -28,17 +28,21 @@ function collectVerseOptions(verse, candidates, haveConflict) {
   throw new Error(`Verse ${verse.id} has fewer than ${OPTION_COUNT - 1} distractors.`);
 }
 
+/** Yields `otherVerses` in bands of growing difference in length from `verse`, each band in random order. */
+function* drawByMeaningLength(verse, otherVerses, random) {
+  const getBandIndex = ({ meaningEn, meaningHi }) =>
+    Math.floor(
+      (Math.abs(meaningEn.length - verse.meaningEn.length) +
+        Math.abs(meaningHi.length - verse.meaningHi.length)) /
+        LENGTH_BAND_WIDTH,
+    );
+  const bands = [];
+  for (const otherVerse of otherVerses) (bands[getBandIndex(otherVerse)] ??= []).push(otherVerse);
+  for (const band of bands) yield* random.drawItems(band ?? []);
+}
+
 function chooseMeaningOptions(verse, otherVerses, random) {
-  const getLengthDifference = ({ meaningEn, meaningHi }) =>
-    Math.abs(meaningEn.length - verse.meaningEn.length) + Math.abs(meaningHi.length - verse.meaningHi.length);
-  const nearestFirst = [...otherVerses].sort(
-    (first, second) => getLengthDifference(first) - getLengthDifference(second),
-  );
-  const candidates = [
-    ...random.shuffleItems(nearestFirst.slice(0, MEANING_POOL_SIZE)),
-    ...nearestFirst.slice(MEANING_POOL_SIZE),
-  ];
-  return collectVerseOptions(verse, candidates, haveSimilarMeanings);
+  return collectVerseOptions(verse, drawByMeaningLength(verse, otherVerses, random), haveSimilarMeanings);
 }
 
 function isTrishtubh(verse) {
@@ -48,7 +52,7 @@ function isTrishtubh(verse) {
 function chooseLineOptions(verse, otherVerses, random) {
   return collectVerseOptions(
     verse,
-    random.shuffleItems(otherVerses),
+    random.drawItems(otherVerses),
     (first, second) => isTrishtubh(first) !== isTrishtubh(second) || haveSimilarLines(first, second),
   );
 }

@@ -14,12 +14,24 @@ export function getDateSeed(localDate) {
   return Number(localDate.replaceAll('-', ''));
 }
 
+function pickEligibleVerse(kind, candidates, random) {
+  for (const verse of random.drawItems(candidates)) {
+    if (isEligible(kind, verse)) return verse;
+  }
+  throw new Error(`None of the ${candidates.length} candidates is eligible for kind "${kind}".`);
+}
+
 function pickVerse(kind, candidates, random) {
-  const eligibleVerses = candidates.filter((verse) => isEligible(kind, verse));
-  if (kind !== 'speaker') return random.pickItem(eligibleVerses);
-  const speakers = SPEAKERS.filter((name) => eligibleVerses.some((verse) => verse.speaker === name));
+  if (kind !== 'speaker') return pickEligibleVerse(kind, candidates, random);
+  const speakers = SPEAKERS.filter((name) =>
+    candidates.some((verse) => verse.speaker === name && isEligible(kind, verse)),
+  );
   const speaker = random.pickWeightedItem(speakers, (name) => SPEAKER_WEIGHTS[name]);
-  return random.pickItem(eligibleVerses.filter((verse) => verse.speaker === speaker));
+  return pickEligibleVerse(
+    kind,
+    candidates.filter((verse) => verse.speaker === speaker),
+    random,
+  );
 }
 
 /** Returns up to `maxCount` missed questions as `{ kind, verse }`, no two on the same verse. */

@@ -17,14 +17,17 @@ export function createRandom(seed) {
     return pickItem(items.flatMap((item) => Array(getWeight(item)).fill(item)));
   }
 
-  function shuffleItems(items) {
-    const shuffledItems = [...items];
-    for (let index = shuffledItems.length - 1; index > 0; index--) {
-      const otherIndex = uniformInt(generator, 0, index);
-      [shuffledItems[index], shuffledItems[otherIndex]] = [shuffledItems[otherIndex], shuffledItems[index]];
+  /** Yields `items` in random order, and does no work for the items that are not taken. */
+  function* drawItems(items) {
+    const remainingItems = [...items];
+    while (remainingItems.length > 0) {
+      yield remainingItems.splice(uniformInt(generator, 0, remainingItems.length - 1), 1)[0];
     }
-    return shuffledItems;
   }
 
-  return { pickItem, pickWeightedItem, shuffleItems };
+  function shuffleItems(items) {
+    return [...drawItems(items)];
+  }
+
+  return { pickItem, pickWeightedItem, drawItems, shuffleItems };
 }

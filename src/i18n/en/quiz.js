@@ -27,8 +27,8 @@ export const quiz = {
     chapterUnlocked: 'Unlocked',
     chapterLocked_one: 'Read 1 more verse to unlock',
     chapterLocked_other: 'Read {{count}} more verses to unlock',
-    chapterPrompt: 'You finished chapter {{chapter}}.',
-    takeQuiz: 'Take its quiz',
+    chapterPrompt: 'Chapter {{chapter}} finished.',
+    takeQuiz: 'Take quiz',
     titles: {
       meaning: 'What does this verse mean?',
       speaker: 'Who is speaking?',

@@ -10,7 +10,7 @@ import { spacing } from '../../theme/spacing.js';
 import { joinDetails } from './modeText.js';
 import { getCorrectText } from './questionText.js';
 
-const OUTCOME_ICONS = { correct: 'check-circle', wrong: 'close-circle', timeout: 'timer-alert' };
+const OUTCOME_ICONS = { correct: 'check-circle', wrong: 'close-circle', timeout: 'timer-sand-complete' };
 
 // The other kinds' answers are too long to repeat. They are marked among the options, and announced.
 const SHORT_ANSWER_KINDS = ['speaker', 'chapter'];

@@ -48,14 +48,14 @@ function AttemptRow({ attempt }) {
   const { t } = useTranslation();
   const { openResults } = useQuizNavigation();
   const { mode, chapter, score, date } = attempt;
-  const subtitle = formatRelativeDate(t, date, useToday(), useSetting('language'));
+  const dateLabel = formatRelativeDate(t, date, useToday(), useSetting('language'));
   return (
     <Card>
       <ScoreRow
         mode={mode}
         chapter={chapter}
         score={score}
-        subtitle={subtitle}
+        dateLabel={dateLabel}
         onPress={() => openResults(attempt)}
       />
     </Card>

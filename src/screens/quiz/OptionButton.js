@@ -50,13 +50,7 @@ export function OptionButton({ questionKey, option, state, language, ...touchabl
     >
       <View style={styles.text}>
         {padas ? (
-          <VerseLines
-            padas={padas}
-            language={language}
-            color={content}
-            transliterationColor={content}
-            textStyle={textStyle}
-          />
+          <VerseLines padas={padas} language={language} color={content} textStyle={textStyle} />
         ) : (
           <AppText variant={isLong ? 'body' : 'rowTitle'} face="regular" color={content} style={textStyle}>
             {text}

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText.js';
 import { IconButton } from '../../components/IconButton.js';
 import { LanguageToggle } from '../../components/LanguageToggle.js';
 import { useAppModel, usePlaybackState } from '../../context/appModel.js';
+import { useIsNarrow } from '../../context/useIsNarrow.js';
 import { selectIsAudioActive } from '../../stores/playbackSelectors.js';
 import { colors } from '../../theme/colors.js';
 import { contentColumn } from '../../theme/layout.js';
@@ -21,6 +22,7 @@ export function QuestionHeader({ session, onClose, children }) {
   const { t } = useTranslation();
   const { playback } = useAppModel();
   const isAudioActive = usePlaybackState(selectIsAudioActive);
+  const isNarrow = useIsNarrow();
   const { mode, chapter, index, questions } = session;
 
   return (
@@ -28,7 +30,12 @@ export function QuestionHeader({ session, onClose, children }) {
       <View style={styles.row}>
         <IconButton icon="close" label={t('quiz.leave.open')} onPress={onClose} style={styles.closeButton} />
         <View style={styles.titles}>
-          <AppText variant="rowTitle" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant={isNarrow ? 'control' : 'rowTitle'}
+            face="semibold"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {t(`quiz.modes.${mode}`, { chapter })}
           </AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>

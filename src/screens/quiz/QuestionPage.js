@@ -18,7 +18,7 @@ import { FiftyFiftyButton } from './FiftyFiftyButton.js';
 import { OptionButton } from './OptionButton.js';
 import { PromptCard } from './PromptCard.js';
 import { getQuestionTitle } from './questionText.js';
-import { useScrollToOption } from './useScrollToOption.js';
+import { useScrollToAnswer } from './useScrollToAnswer.js';
 
 function getOptionState(session, optionIndex) {
   const answer = getCurrentAnswer(session);
@@ -42,9 +42,7 @@ export function QuestionPage({ session, onAnswer, onFiftyFifty, onContinue }) {
   const isNarrow = useIsNarrow();
   const { key, options, correctIndex } = getCurrentQuestion(session);
   const answer = getCurrentAnswer(session);
-  const { scrollProps, recordListLayout, recordOptionLayout } = useScrollToOption(
-    answer ? correctIndex : null,
-  );
+  const { scrollProps, recordListLayout, recordOptionLayout } = useScrollToAnswer(answer, correctIndex);
   const title = getQuestionTitle(key, t);
   const isLastQuestion = session.index === session.questions.length - 1;
   useAnnouncement(title);

@@ -7,6 +7,7 @@ import { useAppModel, useToday } from '../../context/appModel.js';
 import { useDiscardGuard } from '../../context/useDiscardGuard.js';
 import { createAttempt } from '../../engine/quiz/attempt.js';
 import { isComplete, isResumable } from '../../engine/quiz/session.js';
+import { DoubleTapGuard } from './DoubleTapGuard.js';
 import { QuestionHeader } from './QuestionHeader.js';
 import { QuestionPage } from './QuestionPage.js';
 import { QuestionTimer } from './QuestionTimer.js';
@@ -49,6 +50,7 @@ export function QuestionScreen({ navigation, route }) {
           onCancel={cancelLeave}
         />
       )}
+      <DoubleTapGuard />
     </Screen>
   );
 }

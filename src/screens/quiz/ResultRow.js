@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
-import { SanskritText } from '../../components/SanskritText.js';
 import { TextButton } from '../../components/TextButton.js';
 import { useSetting } from '../../context/appModel.js';
 import { parseQuestionKey } from '../../engine/quiz/questionKey.js';
@@ -49,15 +48,9 @@ export function ResultRow({ answer: { questionKey, isCorrect } }) {
         />
       </View>
       {kind !== 'chapterName' && (
-        <SanskritText
-          variant="control"
-          face="italic"
-          color="textMuted"
-          horizontalInset={4 * spacing.lg + TEXT_INDENT}
-          style={styles.indented}
-        >
+        <AppText variant="control" face="italic" color="textMuted" numberOfLines={1} style={styles.indented}>
           {getReadableLine(verseId, 0, language)}
-        </SanskritText>
+        </AppText>
       )}
       {!isCorrect && (
         <View style={[styles.indented, styles.correction]}>

@@ -9,6 +9,7 @@ import { useAppModel, useSetting, useToday } from '../../context/appModel.js';
 import { getAttemptAnswers } from '../../engine/quiz/attempt.js';
 import { formatRelativeDate } from '../../i18n/formatters.js';
 import { spacing } from '../../theme/spacing.js';
+import { DoubleTapGuard } from './DoubleTapGuard.js';
 import { formatModeName, joinDetails } from './modeText.js';
 import { ResultRow } from './ResultRow.js';
 import { ScoreSummary } from './ScoreSummary.js';
@@ -48,6 +49,7 @@ export function ResultsScreen({ navigation, route }) {
         />
         <Button label={t('quiz.results.done')} onPress={() => navigation.goBack()} style={styles.action} />
       </Footer>
+      <DoubleTapGuard />
     </Screen>
   );
 }

@@ -5,23 +5,26 @@ import { ListRow } from '../../components/ListRow.js';
 import { formatModeName, formatScore, MODE_ICONS } from './modeText.js';
 
 /** A mode with its `score`, which is undefined for a mode that has not been played. */
-export function ScoreRow({ mode, chapter, score, ...rowProps }) {
+export function ScoreRow({ mode, chapter, score, dateLabel, onPress }) {
   const { t } = useTranslation();
-  const isPlayed = score !== undefined;
+  const title = formatModeName(t, { mode, chapter });
+  const scoreLabel = score !== undefined && formatScore(t, mode, score);
   return (
     <ListRow
+      accessible
+      aria-label={onPress && `${title}, ${dateLabel}, ${scoreLabel}`}
       icon={MODE_ICONS[mode]}
       leading={<ChapterBadge chapterNumber={chapter} />}
-      title={formatModeName(t, { mode, chapter })}
-      subtitle={!isPlayed && t('quiz.history.notPlayed')}
+      title={title}
+      subtitle={scoreLabel ? dateLabel : t('quiz.history.notPlayed')}
       trailing={
-        isPlayed && (
+        scoreLabel && (
           <AppText face="semibold" color="primary" maxFontSizeMultiplier={1.3}>
-            {formatScore(t, mode, score)}
+            {scoreLabel}
           </AppText>
         )
       }
-      {...rowProps}
+      onPress={onPress}
     />
   );
 }

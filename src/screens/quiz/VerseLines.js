@@ -6,62 +6,53 @@ import { spacing } from '../../theme/spacing.js';
 // The screen's and the card's padding on both sides, and an option's status icon.
 const HORIZONTAL_INSET = 4 * spacing.lg + spacing.xxl;
 
-/** Two padas on one row where they fit, and otherwise on a row each, so that no word is left alone. */
-function HalfVerse({ texts: [firstText, secondText], TextComponent, align, textStyle, ...textProps }) {
-  const isSplitInsideWord = firstText.endsWith('-');
+/** Two padas on one row where they fit, and otherwise on a row each. A word that spans them stays joined. */
+function DevanagariLine({ padas, align, color, textStyle }) {
+  const isSplitInsideWord = padas[0].devanagari.endsWith('-');
   return (
     <View style={[styles.line, align === 'center' && styles.centered, !isSplitInsideWord && styles.spaced]}>
-      {[firstText.replace(/-$/, ''), secondText].map((text, index) => (
-        <TextComponent key={index} align={align} style={[styles.pada, textStyle]} {...textProps}>
-          {text}
-        </TextComponent>
+      {padas.map((pada, index) => (
+        <SanskritText
+          key={index}
+          horizontalInset={HORIZONTAL_INSET}
+          align={align}
+          color={color}
+          style={[styles.pada, textStyle]}
+        >
+          {pada.devanagari.replace(/-$/, '')}
+        </SanskritText>
       ))}
     </View>
   );
 }
 
-/** Shows two or four `padas` in Devanagari. In English their transliteration follows. */
-export function VerseLines({ padas, language, align, color, transliterationColor, textStyle }) {
-  const halfVerses = [padas.slice(0, 2), padas.slice(2)].filter((halfVerse) => halfVerse.length > 0);
+/** Shows two or four `padas` in Devanagari. In English their transliteration follows, one pada a row. */
+export function VerseLines({ padas, language, align, color, transliterationColor = color, textStyle }) {
+  const lines = [padas.slice(0, 2), padas.slice(2)].filter((line) => line.length > 0);
   return (
-    <View style={styles.scripts}>
-      <View>
-        {halfVerses.map((halfVerse, index) => (
-          <HalfVerse
-            key={index}
-            texts={halfVerse.map((pada) => pada.devanagari)}
-            TextComponent={SanskritText}
-            horizontalInset={HORIZONTAL_INSET}
-            align={align}
-            color={color}
-            textStyle={textStyle}
-          />
-        ))}
-      </View>
+    <View>
+      {lines.map((line, index) => (
+        <DevanagariLine key={index} padas={line} align={align} color={color} textStyle={textStyle} />
+      ))}
       {language === 'en' && (
-        <View>
-          {halfVerses.map((halfVerse, index) => (
-            <HalfVerse
-              key={index}
-              texts={halfVerse.map((pada) => pada.iast)}
-              TextComponent={AppText}
-              variant="control"
-              face="italic"
-              align={align}
-              color={transliterationColor}
-              textStyle={textStyle}
-            />
-          ))}
-        </View>
+        <AppText
+          variant="control"
+          face="italic"
+          align={align}
+          color={transliterationColor}
+          style={[styles.transliteration, textStyle]}
+        >
+          {padas.map((pada) => pada.iast).join('\n')}
+        </AppText>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scripts: { gap: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap' },
   centered: { justifyContent: 'center' },
   spaced: { columnGap: spacing.xs },
   pada: { maxWidth: '100%' },
+  transliteration: { marginTop: spacing.xs },
 });

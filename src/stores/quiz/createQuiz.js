@@ -92,10 +92,12 @@ export function createQuiz({ persistence, storage, readMarks, loadVerses, onAnsw
     };
   }
 
-  /** Deletes the attempts and the missed items, and nothing else. */
+  /** Deletes the attempts and the missed items, and nothing else. Rejects unless that is in storage. */
   async function resetHistory() {
     await history.reset();
     missed.reset();
+    const writeResults = await Promise.all([history.flush(), missed.flush()]);
+    if (writeResults.includes(false)) throw new Error('The emptied quiz history could not be written.');
   }
 
   function load() {

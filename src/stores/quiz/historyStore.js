@@ -78,7 +78,6 @@ export function createHistoryStore(persistence, storage) {
         throw new Error(`Cannot reset a quiz history whose load ended in ${outcome}.`);
       await pages.removePages();
       store.setState(EMPTY_HISTORY);
-      await store.flush();
     });
   }
 

@@ -3,10 +3,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../../theme/spacing.js';
 
 /**
- * Keeps option `targetIndex` in view, or does nothing while that is null. Spread `scrollProps` on the
- * scroll view, and give `recordListLayout` to the options' container and `recordOptionLayout` to each option.
+ * After `answer`, brings the correct option into view, and the chosen one too where both fit. Spread
+ * `scrollProps` on the scroll view, give `recordListLayout` to the options' container, and give
+ * `recordOptionLayout` to each option.
  */
-export function useScrollToOption(targetIndex) {
+export function useScrollToAnswer(answer, correctIndex) {
   const scrollRef = useRef(null);
   const geometry = useRef({ scrollY: 0, listY: 0, options: [] });
   // The feedback panel shortens the viewport after the answer, which repeats the effect below.
@@ -15,13 +16,20 @@ export function useScrollToOption(targetIndex) {
 
   useEffect(() => {
     const { scrollY, listY, options } = geometry.current;
-    const option = options[targetIndex];
-    if (!option) return;
-    const top = listY + option.y - spacing.sm;
-    const bottom = listY + option.y + option.height + spacing.lg;
-    const y = Math.min(top, Math.max(scrollY, bottom - viewportHeight));
-    scrollRef.current.scrollTo({ y, animated: !isMotionReduced });
-  }, [isMotionReduced, targetIndex, viewportHeight]);
+    if (!answer || !options[correctIndex]) return;
+
+    function getNearestOffset(offset, option) {
+      const top = listY + option.y - spacing.sm;
+      const bottom = listY + option.y + option.height + spacing.lg;
+      return Math.min(top, Math.max(offset, bottom - viewportHeight));
+    }
+
+    const markedOptions = [options[answer.chosenIndex ?? correctIndex], options[correctIndex]];
+    scrollRef.current.scrollTo({
+      y: markedOptions.reduce(getNearestOffset, scrollY),
+      animated: !isMotionReduced,
+    });
+  }, [answer, correctIndex, isMotionReduced, viewportHeight]);
 
   return {
     scrollProps: {
