@@ -107,3 +107,29 @@ test('a swipe on a saved verse reveals Remove', async ({ page, launchApp }) => {
 
   await expect(page.getByText('Save verses with the bookmark icon')).toBeVisible();
 });
+
+for (const [distance, expectedVerse] of [
+  [250, chapter2[47]],
+  [60, chapter2[46]],
+]) {
+  test(`a slow drag of ${distance} points shows ${expectedVerse.id}`, async ({ page, launchApp }) => {
+    await launchApp(createPositionEntry({ verseId: '2.47' }));
+    await pressButton(page, /Continue reading/i);
+
+    await dragHorizontally(page, { from: { x: 330, y: 300 }, deltaX: -distance, stepDelayMs: 150 });
+
+    await expect(page.getByText(expectedVerse.meaningEn)).toBeInViewport({ ratio: 1 });
+    await expect(getReaderTitle(page)).toContainText(`Verse ${expectedVerse.number}`);
+  });
+}
+
+test('the page stays in place when the window is resized', async ({ page, launchApp }) => {
+  await launchApp(createPositionEntry({ verseId: '2.47' }));
+  await pressButton(page, /Continue reading/i);
+  await swipeToNextPage(page);
+  await expect(getReaderTitle(page)).toContainText('Verse 48');
+
+  await page.setViewportSize({ width: 1000, height: 844 });
+
+  await expect(page.getByText(chapter2[47].meaningEn)).toBeInViewport({ ratio: 1 });
+});

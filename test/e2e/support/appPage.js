@@ -15,8 +15,8 @@ export async function openApp(page, url, storageEntries = {}) {
   await page.getByRole('tablist').waitFor();
 }
 
-/** Drags one finger from `from` by `deltaX`, with real touch events. `whileHeld` runs before it lifts. */
-export async function dragHorizontally(page, { from, deltaX, whileHeld }) {
+/** Drags one finger from `from` by `deltaX`, with real touch events. */
+export async function dragHorizontally(page, { from, deltaX, stepDelayMs = 0 }) {
   const STEP_COUNT = 8;
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -25,8 +25,8 @@ export async function dragHorizontally(page, { from, deltaX, whileHeld }) {
   await sendTouch('touchStart', [from]);
   for (let step = 1; step <= STEP_COUNT; step++) {
     await sendTouch('touchMove', [{ x: from.x + (deltaX * step) / STEP_COUNT, y: from.y }]);
+    await page.waitForTimeout(stepDelayMs);
   }
-  await whileHeld?.();
   await sendTouch('touchEnd', []);
   await session.detach();
 }
