@@ -3,7 +3,7 @@
 import { createMp3Bytes } from './mp3Bytes.js';
 
 // OkHttp and URLSession give up on a silent connection after these times.
-const NATIVE_TIMEOUT_MS = { android: 10_000, ios: 60_000 };
+export const NATIVE_TIMEOUT_MS = { android: 10_000, ios: 60_000 };
 const LOGIN_PAGE = Uint8Array.from('<!doctype html><title>Wi-Fi login</title>', (text) => text.charCodeAt(0));
 
 const getFirstHalf = (body) => body.subarray(0, Math.floor(body.length / 2));

@@ -65,7 +65,10 @@ export function createClipPlaylist({ audioPlayer, metadata, onChange }) {
 
   function play() {
     if (status === 'paused') status = 'loading';
-    if (progress && pendingSeekCount === 0) player.play();
+    if (!progress || pendingSeekCount > 0) return;
+    player.play();
+    // When audio focus is refused, Android ignores `play` and sends no event.
+    onChange();
   }
 
   function pause() {

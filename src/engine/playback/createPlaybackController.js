@@ -113,8 +113,6 @@ export function createPlaybackController({
 
     if (current.offsetMs >= entry.durationMs) current.offsetMs = 0;
     playlist.startEntry(entry, { previousEntry, offsetMs: current.offsetMs });
-    // Android ignores `play` without an event when audio focus is refused.
-    onPlayerChange();
   }
 
   function queueUpcomingClips() {
@@ -133,8 +131,8 @@ export function createPlaybackController({
       if (failure) skipMissingClip(failure);
     }
     if (playlist) {
-      if (current.isSelected || playlist.getProgress()?.playedMs >= KEEP_AFTER_MS)
-        cache.keepClip(current.clip);
+      const playedMs = playlist.getProgress()?.playedMs ?? 0;
+      if (current.isSelected || playedMs >= KEEP_AFTER_MS) cache.keepClip(current.clip);
       if (!isLoaded()) loadCurrentClip();
       if (isLoaded()) queueUpcomingClips();
       playlist.setMetadata(readMetadata());
@@ -154,9 +152,10 @@ export function createPlaybackController({
   function selectClip(clip, offsetMs) {
     const isNext =
       isLoaded() && clip.mood === current.clip.mood && clip.queueIndex === current.clip.queueIndex + 1;
+    // A move to the next verse continues the playlist; any other starts a new one, which frees played entries.
     if (isNext) playlist.leaveEntry();
     cache.clearFileChecks();
-    // Left in place, they would play offline although they are not shown as cached.
+    // Old prefetched clips would play offline although they are not shown as cached.
     if (!isForwardMove(clip)) cache.discardPrefetchedClips();
     setCurrent(clip, { offsetMs, isSelected: true });
     if (playlist && !isNext) replacePlaylist();
@@ -168,7 +167,6 @@ export function createPlaybackController({
     if (!playlist) replacePlaylist();
     cache.clearFailure(current.clip);
     playlist.play();
-    onPlayerChange();
   }
 
   function seekTo(offsetMs) {

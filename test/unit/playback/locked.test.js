@@ -1,3 +1,4 @@
+import { NATIVE_TIMEOUT_MS } from '../../fakes/audioEndpoint.js';
 import { CLIP_MS, PLATFORMS, START_MS, advanceTime, createRig } from './support.js';
 
 describe.each(PLATFORMS)('a locked %s phone, with timers frozen', (platform) => {
@@ -89,6 +90,17 @@ describe.each(PLATFORMS)('a locked %s phone, with timers frozen', (platform) => 
 
     expectSoundingVerse(rig, '2.2');
     expect(rig.phone.getAudio().playlists).toHaveLength(1);
+  });
+
+  test("gives up on a silent connection at the download client's own timeout", async () => {
+    const rig = await createRig(platform, { cachedVerseIds: ['2.5'] });
+    rig.phone.network.fault = 'silent';
+    await rig.playVerse('2.1');
+    rig.phone.lock();
+
+    await advanceTime(NATIVE_TIMEOUT_MS[platform]);
+
+    expectSoundingVerse(rig, '2.5');
   });
 
   test('settles an overdue download on return to the foreground', async () => {

@@ -1,3 +1,5 @@
+import { MOOD_LISTS } from '../../../src/data/moods.js';
+import { VERSE_IDS } from '../../../src/data/verseIds.js';
 import { NETWORK_FAULTS } from '../../fakes/audioEndpoint.js';
 import { CLIP_MS, PLATFORMS, START_MS, advanceTime, createRig } from './support.js';
 
@@ -88,13 +90,15 @@ describe.each(PLATFORMS)('the network on %s', (platform) => {
   });
 
   test('skips within the curated order of a mood', async () => {
-    const rig = await createRig(platform, { cachedVerseIds: ['11.45', '11.46', '2.56'] });
+    const [firstId, , , fourthId] = MOOD_LISTS.afraid.verseIds;
+    const nextIdInChapter = VERSE_IDS[VERSE_IDS.indexOf(firstId) + 1];
+    const rig = await createRig(platform, { cachedVerseIds: [firstId, nextIdInChapter, fourthId] });
     rig.phone.goOffline();
 
-    await rig.playVerse('11.45', 'afraid');
+    await rig.playVerse(firstId, 'afraid');
     await advanceTime(CLIP_MS);
 
-    expect(rig.listSoundedVerseIds()).toEqual(['11.45', '2.56']);
+    expect(rig.listSoundedVerseIds()).toEqual([firstId, fourthId]);
   });
 
   test('starts at the next cached verse when the selected one is missing', async () => {

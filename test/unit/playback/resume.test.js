@@ -1,3 +1,4 @@
+import { MOOD_LISTS } from '../../../src/data/moods.js';
 import { CLIP_MS, PLATFORMS, START_MS, advanceTime, createRig } from './support.js';
 
 describe.each(PLATFORMS)('resume on %s', (platform) => {
@@ -12,7 +13,7 @@ describe.each(PLATFORMS)('resume on %s', (platform) => {
     'after a kill %i ms into playback, continues the verse at most 5 s behind',
     async (elapsedMs) => {
       const rig = await createRig(platform);
-      rig.playback.play({ verseId: '2.14', mood: 'anxious' });
+      rig.playback.play({ verseId: MOOD_LISTS.anxious.verseIds[0], mood: 'anxious' });
       await advanceTime(elapsedMs);
       const killed = rig.phone.getSoundingClip();
 
