@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { SanskritText } from '../../components/SanskritText.js';
 import { spacing } from '../../theme/spacing.js';
+import { insertTransliterationBreaks } from './transliterationBreaks.js';
 
 // The screen's and the card's padding on both sides, and an option's status icon.
 const HORIZONTAL_INSET = 4 * spacing.lg + spacing.xxl;
@@ -42,7 +43,7 @@ export function VerseLines({ padas, language, align, color, transliterationColor
           color={transliterationColor}
           style={[styles.transliteration, textStyle]}
         >
-          {padas.map((pada) => pada.iast).join('\n')}
+          {insertTransliterationBreaks(padas.map((pada) => pada.iast).join('\n'))}
         </AppText>
       )}
     </View>
