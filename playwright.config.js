@@ -7,7 +7,7 @@ const SCREENSHOT_DEVICES = {
   phone: { viewport: { width: 390, height: 844 } },
   tablet: { viewport: { width: 820, height: 1180 }, deviceScaleFactor: 1 },
   largeText: { viewport: { width: 320, height: 568 }, textScale: 1.5 },
-  largeSystemFont: { viewport: { width: 390, height: 844 }, fontScale: 1.5 },
+  largeSystemFont: { viewport: { width: 320, height: 568 }, fontScale: 1.5 },
 };
 
 const screenshotProjects = Object.entries(SCREENSHOT_DEVICES).flatMap(([deviceName, deviceOptions]) =>

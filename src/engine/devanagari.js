@@ -26,7 +26,13 @@ function splitLongWord(word, maxAksharaCount) {
   return segmentStarts.map((start, index) => word.slice(start, segmentStarts[index + 1]));
 }
 
-/** Divides each word longer than `maxAksharaCount` into even segments joined by a zero-width space. */
+/**
+ * Divides each word longer than `maxAksharaCount` into even segments joined by a zero-width space.
+ * Such a word also starts a new line, so that it breaks only when it cannot fit on a line of its own.
+ */
 export function insertBreakOpportunities(text, maxAksharaCount) {
-  return text.replace(/[^ \n-]+/g, (word) => splitLongWord(word, maxAksharaCount).join(ZERO_WIDTH_SPACE));
+  return text.replace(/( ?)([^ \n-]+)/g, (match, space, word) => {
+    const segments = splitLongWord(word, maxAksharaCount);
+    return segments.length === 1 ? match : (space && '\n') + segments.join(ZERO_WIDTH_SPACE);
+  });
 }

@@ -17,6 +17,7 @@ export const MIN_DEVANAGARI_LINE_RATIO = 1.6;
 // The font reserves a deep descent for stacked conjuncts, which lifts its letters above the line's centre.
 export const DEVANAGARI_BASELINE_SHIFT_EM = 0.15;
 
+// Small Devanagari is set one point larger, to be as legible as the Latin beside it.
 export const textVariants = {
   verse: { fontSize: 26, lineHeight: 45 },
   verseLine: { fontSize: 18, lineHeight: 31 },
@@ -24,10 +25,10 @@ export const textVariants = {
   meaning: { fontSize: 18, lineHeight: 29, devanagariLineHeight: 32 },
   screenTitle: { fontSize: 26, lineHeight: 36, face: 'semibold' },
   heading: { fontSize: 20, lineHeight: 28, face: 'semibold' },
-  rowTitle: { fontSize: 16, lineHeight: 23, face: 'semibold' },
-  body: { fontSize: 15, lineHeight: 23 },
-  control: { fontSize: 14, lineHeight: 20 },
-  caption: { fontSize: 13, lineHeight: 19 },
-  tabLabel: { fontSize: 12, lineHeight: 20 },
+  rowTitle: { fontSize: 16, lineHeight: 23, face: 'semibold', devanagariFontSize: 17 },
+  body: { fontSize: 15, lineHeight: 23, devanagariFontSize: 16 },
+  control: { fontSize: 14, lineHeight: 20, devanagariFontSize: 15 },
+  caption: { fontSize: 13, lineHeight: 19, devanagariFontSize: 14 },
+  tabLabel: { fontSize: 12, lineHeight: 21, devanagariFontSize: 13 },
   label: { fontSize: 12, lineHeight: 22, face: 'semibold', devanagariFontSize: 14, isCapitalized: true },
 };

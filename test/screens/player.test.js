@@ -43,7 +43,7 @@ test('says that a new voice applies from the next verse', async () => {
 
   await pressButton('Female voice. Switch voice');
 
-  expect(screen.getByText('From the next verse')).toBeOnTheScreen();
+  expect(screen.getByText('From next verse')).toBeOnTheScreen();
 });
 
 test('plays a verse chosen from the queue', async () => {

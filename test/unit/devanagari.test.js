@@ -25,10 +25,16 @@ test('divides a long word into even segments', () => {
   ]);
 });
 
+test('starts a long word on a new line', () => {
+  expect(insertBreakOpportunities('सर्वांस्तथा भूतविशेषसङ्घान्', 6)).toMatch(/^सर्वांस्तथा\nभूत/);
+});
+
 test.each([1, 3, 6])('never breaks inside a conjunct with a limit of %i aksharas', (maxAksharaCount) => {
   expect(insertBreakOpportunities(allLines, maxAksharaCount)).not.toMatch(/्\u200b|\u200b[\p{M}ऽ]/u);
 });
 
 test('changes no letter of any verse', () => {
-  expect(insertBreakOpportunities(allLines, 3).replaceAll(ZERO_WIDTH_SPACE, '')).toBe(allLines);
+  const removeSeparators = (text) => text.replace(/[\s\u200b]/g, '');
+
+  expect(removeSeparators(insertBreakOpportunities(allLines, 3))).toBe(removeSeparators(allLines));
 });

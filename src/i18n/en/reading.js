@@ -84,7 +84,7 @@ export const reading = {
     nowPlaying: 'Now playing',
     voice: { male: 'Male voice', female: 'Female voice' },
     switchVoice: '{{voiceName}}. Switch voice',
-    voicePending: 'From the next verse',
+    voicePending: 'From next verse',
     clipState: { cached: 'On this phone', downloading: 'Downloading', missing: 'Not downloaded' },
     notDownloaded: 'Not downloaded yet – connect to play',
     diskFull: 'This phone is out of space. Free some space to play new verses.',

@@ -8,13 +8,17 @@ import { Icon } from '../../components/Icon.js';
 import { ListRow } from '../../components/ListRow.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { useAppModel, useSetting } from '../../context/appModel.js';
+import { useIsNarrow } from '../../context/useIsNarrow.js';
 import { getChapterName } from '../../data/chapters.js';
 import { countReadVerses, getOpeningVerseId, getPercent } from '../../engine/progress.js';
 import { spacing } from '../../theme/spacing.js';
 
 function ChapterProgress({ readCount, total }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   if (readCount === total) return <Icon name="check-circle" size={24} color="success" />;
+  // The chapter's name needs the room more than the verse count does.
+  if (readCount === 0 && isNarrow) return null;
   return (
     <View style={styles.progress}>
       <AppText variant="caption" color="textMuted" align="right" maxFontSizeMultiplier={1.2}>

@@ -8,7 +8,7 @@ import { getQueueVerseIds } from '../../engine/playback/queue.js';
 import { colors } from '../../theme/colors.js';
 import { spacing } from '../../theme/spacing.js';
 
-const ROW_TEXT_HEIGHT = 48;
+const ROW_TEXT_HEIGHT = 52;
 
 export function QueueSheet({ currentVerseId, mood, onClose }) {
   const { t } = useTranslation();
