@@ -9,6 +9,7 @@ import { addLocalDays } from '../engine/localDate.js';
 import { parseTimeOfDay } from '../engine/timeOfDay.js';
 
 const LOCALES = { en: enIN, hi };
+const DAY_PATTERNS = { en: 'd MMM', hi: 'd MMMM' };
 const TIME_PATTERNS = { en: 'h:mm aaa', hi: 'B h:mm' };
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -22,7 +23,7 @@ export function formatRelativeDate(t, localDate, today, language) {
   if (localDate === today) return t('common.today');
   if (localDate === addLocalDays(today, -1)) return t('common.yesterday');
   const isSameYear = localDate.slice(0, 4) === today.slice(0, 4);
-  return formatLocalDate(localDate, isSameYear ? 'd MMM' : 'd MMM yyyy', language);
+  return formatLocalDate(localDate, DAY_PATTERNS[language] + (isSameYear ? '' : ' yyyy'), language);
 }
 
 export function formatClockTime(timeOfDay, language) {

@@ -1,5 +1,8 @@
+import { createShownPromptsEntry } from '../support/quizEntries.js';
 import { createPositionEntry, createReadMarksEntry, createStreakEntry } from '../support/storageEntries.js';
 import { test } from './fixtures.js';
+
+const PROGRESS_ENTRIES = { ...createReadMarksEntry({ 1: 47, 2: 46 }), ...createShownPromptsEntry([1]) };
 
 test('Home on first launch', async ({ launch, capture }) => {
   await launch();
@@ -9,7 +12,7 @@ test('Home on first launch', async ({ launch, capture }) => {
 test('Home with progress', async ({ launch, capture, actions }) => {
   await launch({
     ...createPositionEntry({ verseId: '2.47' }),
-    ...createReadMarksEntry({ 1: 47, 2: 46 }),
+    ...PROGRESS_ENTRIES,
     ...createStreakEntry([-4, -3, -2, -1, 0]),
   });
   await capture('home');
@@ -23,7 +26,7 @@ test('a storage problem', async ({ launch, capture }) => {
 });
 
 test('the reader', async ({ capture, actions, t }) => {
-  await actions.launchInReader({ verseId: '2.47' }, createReadMarksEntry({ 1: 47, 2: 46 }));
+  await actions.launchInReader({ verseId: '2.47' }, PROGRESS_ENTRIES);
   await capture('reader');
   await actions.scrollBy(420);
   await actions.pressButton(t('reader.save'));

@@ -32,5 +32,5 @@ export function isSameClip(first, second) {
 }
 
 export function getClipUrl(baseUrl, { verseId, voice }) {
-  return `${baseUrl}/audio/${voice}/${verseId}.mp3`;
+  return `${baseUrl.replace(/\/+$/, '')}/audio/${voice}/${verseId}.mp3`;
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { SanskritText } from '../../components/SanskritText.js';
 import { spacing } from '../../theme/spacing.js';
-import { insertTransliterationBreaks } from './transliterationBreaks.js';
+import { insertTransliterationBreaks } from '../../engine/transliterationBreaks.js';
 
 // The screen's and the card's padding on both sides, and an option's status icon.
 const HORIZONTAL_INSET = 4 * spacing.lg + spacing.xxl;

@@ -7,6 +7,7 @@ import { Padas } from '../../components/Padas.js';
 import { Section } from '../../components/Section.js';
 import { useSetting } from '../../context/appModel.js';
 import { getMeaning, getVerse } from '../../data/verses.js';
+import { insertTransliterationBreaks } from '../../engine/transliterationBreaks.js';
 import { colors } from '../../theme/colors.js';
 import { contentColumn } from '../../theme/layout.js';
 import { spacing } from '../../theme/spacing.js';
@@ -38,7 +39,7 @@ const VerseContent = memo(function VerseContent({ verseId }) {
         </View>
       ))}
       <AppText variant="transliteration" color="textMuted" align="center" scale={textScale}>
-        {verse.padas.map((pada) => pada.iast).join('\n')}
+        {insertTransliterationBreaks(verse.padas.map((pada) => pada.iast).join('\n'))}
       </AppText>
       <View style={styles.ornament}>
         <View style={styles.rule} />

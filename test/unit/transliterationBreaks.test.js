@@ -1,4 +1,4 @@
-import { insertTransliterationBreaks } from '../../../src/screens/quiz/transliterationBreaks.js';
+import { insertTransliterationBreaks } from '../../src/engine/transliterationBreaks.js';
 
 test.each([
   ['gandharvayakṣāsurasiddhasaṅghā', 'gandharvayakṣāsu|rasiddhasaṅghā'],

@@ -1,6 +1,6 @@
 const ZERO_WIDTH_SPACE = '\u200b';
 
-// A shorter word fits an option on a 320 pt screen.
+// A shorter word fits a line on a 320 pt screen.
 const LONG_WORD_PATTERN = /[^ \n]{24,}/g;
 const SYLLABLE_END_PATTERN = /[aāiīuūṛṝeo][ṃḥ]?(?![iuṃḥ])/;
 
