@@ -48,13 +48,14 @@ export function createAudioPlayerAdapter({ expoAudio, loadArtworkUrl }) {
     playlist.setActiveForLockScreen(true, { ...metadata, artworkUrl }, LOCK_SCREEN_OPTIONS);
 
     function getStatus() {
-      const { currentIndex, currentTime, duration, playing, isBuffering } = playlist.currentStatus;
+      const { currentIndex, currentTime, duration, playing, isBuffering, isLoaded } = playlist.currentStatus;
       return {
         index: currentIndex,
         offsetMs: convertToMs(currentTime),
         durationMs: convertToMs(duration),
         isPlaying: playing,
         isBuffering,
+        isLoaded,
       };
     }
 

@@ -8,7 +8,7 @@ const DECODING_FAILED = 4003;
 
 /**
  * `host` provides the platform, native timers, `openClip(uri)` (`{ durationMs, ... }`, or null if the file
- * does not decode), `isAudioFocusRefused` and the log `soundedClips`.
+ * is not an MP3), `isDecodable(uri)`, `isAudioFocusDelayed` and `recordSound(clip)`.
  */
 function createPlaylist(host, lockScreen, updateInterval) {
   const isIos = host.platform === 'ios';
@@ -38,6 +38,7 @@ function createPlaylist(host, lockScreen, updateInterval) {
       duration: hasItem && phase !== 'opening' && clip ? clip.durationMs / 1000 : 0,
       playing: sound !== null,
       isBuffering: phase === 'opening' || (isIos && !hasItem),
+      isLoaded: phase === 'ready' || (!isIos && phase === 'ended'),
       didJustFinish: false,
     };
   }
@@ -85,7 +86,7 @@ function createPlaylist(host, lockScreen, updateInterval) {
 
   function openEntry(options) {
     clip = host.openClip(uris[index]);
-    if (clip) {
+    if (clip && host.isDecodable(uris[index])) {
       phase = 'ready';
       startSound(options);
       emitStatus();
@@ -94,7 +95,9 @@ function createPlaylist(host, lockScreen, updateInterval) {
       selectEntry(index + 1);
     } else {
       phase = 'failed';
-      emitStatus(isIos ? {} : { error: { message: 'Decoding failed', code: DECODING_FAILED } });
+      // The change of entry is an event of its own, and `currentStatus` never carries the error.
+      emitStatus();
+      if (!isIos) emitStatus({ error: { message: 'Decoding failed', code: DECODING_FAILED } });
     }
   }
 
@@ -127,7 +130,11 @@ function createPlaylist(host, lockScreen, updateInterval) {
   }
 
   function play() {
-    if (!isIos && host.isAudioFocusRefused) return;
+    if (!isIos && host.isAudioFocusDelayed) {
+      // The module starts the playlist when the focus is granted, unless JavaScript pauses it first.
+      isInterrupted = true;
+      return;
+    }
     playWhenReady = true;
     startSound();
     if (sound) emitStatus();

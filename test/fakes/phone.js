@@ -71,10 +71,13 @@ export function createFakePhone({ platform, clipDurationMs = 10_000 }) {
   const listOpenPlaylists = () => audio.playlists.filter((playlist) => !playlist.isReleased());
   const getUriClip = (uri) => parseClipPath(uri.slice(uri.lastIndexOf('/') + 1));
 
+  function readUri(uri) {
+    return uri.startsWith(disk.documentUri) && disk.files.get(uri.slice(disk.documentUri.length + 1));
+  }
+
   function openClip(uri) {
-    const content =
-      uri.startsWith(disk.documentUri) && disk.files.get(uri.slice(disk.documentUri.length + 1));
-    const mp3 = content && !disk.undecodableContents.has(content) && inspectMp3(content);
+    const content = readUri(uri);
+    const mp3 = content && inspectMp3(content);
     return mp3 ? { ...getUriClip(uri), durationMs: mp3.durationMs } : null;
   }
 
@@ -100,11 +103,12 @@ export function createFakePhone({ platform, clipDurationMs = 10_000 }) {
       platform,
       isRunning,
       openClip,
+      isDecodable: (uri) => !disk.undecodableContents.has(readUri(uri)),
       recordSound,
       setTimeout: (callback, delayMs) => timers.setNativeTimeout(() => isRunning() && callback(), delayMs),
       clearTimeout: (timerId) => timers.clearNativeTimeout(timerId),
       startRequest: (url, callbacks) => endpoint.startRequest(host, url, callbacks),
-      get isAudioFocusRefused() {
+      get isAudioFocusDelayed() {
         return isInCall;
       },
     };

@@ -16,6 +16,8 @@ export function createAudioCache({ audioFiles, rows }) {
   const prefetchedFiles = new Map();
   // path → { source, isUnreadable }; `source` is null while the file is being read.
   const fileChecks = new Map();
+  // path → clip, for stored clips whose file is to be replaced.
+  const refetchClips = new Map();
   const demand = { playbackClips: [], chapterClips: [], canRetry: false };
   let isClearing = false;
 
@@ -43,6 +45,7 @@ export function createAudioCache({ audioFiles, rows }) {
 
   function recordFile(clip, file) {
     fileChecks.delete(getClipPath(clip));
+    refetchClips.delete(getClipPath(clip));
     rows.createBlock(clip);
     if (isCached(clip)) rows.saveRow(clip, file);
     else prefetchedFiles.set(getClipPath(clip), file);
@@ -61,6 +64,7 @@ export function createAudioCache({ audioFiles, rows }) {
   function deleteFile(path) {
     prefetchedFiles.delete(path);
     fileChecks.delete(path);
+    refetchClips.delete(path);
     // A file that stays behind has no row, so the next launch deletes it.
     audioFiles.deleteFile(path).catch((error) => console.warn(`Cannot delete "${path}".`, error));
   }
@@ -70,6 +74,11 @@ export function createAudioCache({ audioFiles, rows }) {
     deleteFile(getClipPath(clip));
     rows.deleteRow(clip);
     publishState();
+  }
+
+  /** Makes one attempt to replace a file that may not decode. The file stays if the download fails. */
+  function refetchClip(clip) {
+    if (isStored(clip)) refetchClips.set(getClipPath(clip), clip);
   }
 
   async function readSource(path) {
@@ -113,7 +122,10 @@ export function createAudioCache({ audioFiles, rows }) {
   function updateDemand(changes) {
     const { playbackClips, chapterClips, canRetry } = Object.assign(demand, changes);
     const missingClips = [...playbackClips, ...chapterClips].filter((clip) => !isStored(clip));
-    downloader.updateDownloads(isClearing ? [] : missingClips, { canRetry });
+    for (const [path, clip] of refetchClips) {
+      if (downloader.getFailure(clip)) refetchClips.delete(path);
+    }
+    downloader.updateDownloads(isClearing ? [] : [...missingClips, ...refetchClips.values()], { canRetry });
     publishState();
   }
 
@@ -138,6 +150,7 @@ export function createAudioCache({ audioFiles, rows }) {
       isClearing = false;
       prefetchedFiles.clear();
       fileChecks.clear();
+      refetchClips.clear();
       publishState();
       notifyListeners();
     }
@@ -153,6 +166,7 @@ export function createAudioCache({ audioFiles, rows }) {
     updateDemand,
     keepClip,
     discardClip,
+    refetchClip,
     deleteAllClips,
     discardPrefetchedClips: () => [...prefetchedFiles.keys()].forEach(deleteFile),
     clearFileChecks: () => fileChecks.clear(),

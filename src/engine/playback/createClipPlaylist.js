@@ -20,6 +20,8 @@ export function createClipPlaylist({ audioPlayer, metadata, onChange }) {
   let status = 'paused';
   // Whether the player has sounded since the last entry change or seek.
   let hasSounded = false;
+  // Whether the player has reported the current entry as ready to play.
+  let hasOpened = false;
   let shownMetadata = metadata;
   let pendingSeekCount = 0;
   let startTimeout = null;
@@ -59,6 +61,7 @@ export function createClipPlaylist({ audioPlayer, metadata, onChange }) {
   function enterEntry(entryIndex, initialProgress) {
     index = entryIndex;
     progress = createClipProgress({ durationMs: entries[index].durationMs, ...initialProgress });
+    hasOpened = false;
     hasSounded = false;
     clearStartTimeout();
   }
@@ -123,19 +126,29 @@ export function createClipPlaylist({ audioPlayer, metadata, onChange }) {
     return leftEntries.slice(0, playedCount).map((entry) => entry.clip);
   }
 
+  // iOS passes over an entry that it cannot open and reports nothing. The lock screen's next button differs
+  // in that it leaves an entry that has opened and has not ended.
+  function listUnopenedClips(nextIndex, playedCount) {
+    if (hasOpened && playedCount === 0) return [];
+    return entries.slice(index + playedCount, nextIndex).map((entry) => entry.clip);
+  }
+
   function followIndex(playerStatus) {
     const playedClips = listPlayedClips(playerStatus.index, playerStatus.offsetMs);
+    const unopenedClips = listUnopenedClips(playerStatus.index, playedClips.length);
     const isAutomatic = playedClips.length === playerStatus.index - index;
     enterEntry(playerStatus.index, { isPlaying: status === 'playing' });
     // On iOS an entry that is appended just after the last one has ended becomes current, but is silent.
     const isStalled = isAutomatic && !playerStatus.isPlaying && playerStatus.offsetMs === 0;
     if (isStalled && status === 'playing') player.play();
-    return { playedClips, enteredClip: entries[index].clip, isAutomatic };
+    return { playedClips, unopenedClips, enteredClip: entries[index].clip, isAutomatic };
   }
 
-  function followOffset({ offsetMs, durationMs, isPlaying, isBuffering }) {
-    // Before an entry has loaded and after it has ended, "not playing" does not mean "paused".
-    const isSettling = (isBuffering && !hasSounded) || offsetMs >= durationMs;
+  function followOffset({ offsetMs, durationMs, isPlaying, isBuffering, isLoaded }) {
+    hasOpened ||= isLoaded || isPlaying;
+    // Before an entry has loaded and after it has ended, "not playing" does not mean "paused". Nor does it
+    // after an Android error, which shows as neither loaded nor buffering before its event arrives.
+    const isSettling = (isBuffering ? !hasSounded : !isLoaded) || offsetMs >= durationMs;
     if (pendingSeekCount > 0 || durationMs === 0 || (!isPlaying && isSettling)) {
       if (status !== 'paused') checkStartTimeout();
       return;
@@ -148,7 +161,8 @@ export function createClipPlaylist({ audioPlayer, metadata, onChange }) {
 
   /**
    * Returns what the player has done since the last call: the `playedClips` that reached their end, the
-   * `enteredClip` and whether that `isAutomatic`, whether the playlist `hasRunOut`, and its `error`.
+   * `unopenedClips` that it gave up on, the `enteredClip` and whether that `isAutomatic`, whether the playlist
+   * `hasRunOut`, and its `error`.
    */
   function readChanges() {
     const playerStatus = player.getStatus();
@@ -164,6 +178,7 @@ export function createClipPlaylist({ audioPlayer, metadata, onChange }) {
 
     const changes = playerStatus.index === index ? { playedClips: [] } : followIndex(playerStatus);
     if (!error) followOffset(playerStatus);
+    if (error && !hasOpened) return { ...changes, unopenedClips: [entries[index].clip], error };
     return { ...changes, error };
   }
 

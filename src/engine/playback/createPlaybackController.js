@@ -92,6 +92,7 @@ export function createPlaybackController({
     if (!playlist) return;
     const changes = playlist.readChanges();
     changes.playedClips.forEach(cache.keepClip);
+    changes.unopenedClips?.forEach(cache.refetchClip);
     if (changes.enteredClip) handleEnteredClip(changes);
     if (changes.hasRunOut) handleRunOut();
     if (changes.error) handleError(changes.error);

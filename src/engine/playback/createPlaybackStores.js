@@ -3,6 +3,8 @@ import { createStore } from 'zustand/vanilla';
 
 // Half a second less than the five seconds that a kill may lose, for the interval between status events.
 const POSITION_INTERVAL_MS = 4500;
+// A native offset can still move after a pause. Saving that would overwrite the reader's position.
+const PAUSED_TOLERANCE_MS = 250;
 
 function setIfChanged(store, nextState) {
   if (!shallow(store.getState(), nextState)) store.setState(nextState);
@@ -16,9 +18,12 @@ export function createPlaybackStores(position) {
   let saved = null;
 
   function isSaveDue({ clip, status, offsetMs }) {
-    if (clip !== saved?.clip || status !== saved.status) return true;
+    // The voice is left out: a change of voice while nothing plays must not overwrite the reader's position.
+    const isSameVerse = clip?.verseId === saved?.clip?.verseId && clip?.mood === saved?.clip?.mood;
+    if (!isSameVerse || status !== saved?.status) return true;
     const advanceMs = offsetMs - saved.offsetMs;
-    return status === 'playing' ? advanceMs < 0 || advanceMs >= POSITION_INTERVAL_MS : advanceMs !== 0;
+    if (status !== 'playing') return Math.abs(advanceMs) > PAUSED_TOLERANCE_MS;
+    return advanceMs < 0 || advanceMs >= POSITION_INTERVAL_MS;
   }
 
   function publishSnapshot(snapshot, { isRestored = false } = {}) {

@@ -309,6 +309,56 @@ describe('a file with valid frames that fails in the decoder', () => {
     expect(rig.playedVerseIds).toEqual(['3.1']);
   });
 
+  test.each([
+    ['playback reached it', '3.1', '3.2'],
+    ['it was selected', '3.2', '3.2'],
+    ['it was the last entry', '18.78', '18.78'],
+  ])('is replaced on ios after %s', async (_, firstVerseId, damagedVerseId) => {
+    const rig = await createRig('ios', { cachedVerseIds: ['3.1', '3.2', '3.3', '18.78'] });
+    damageFile(rig, damagedVerseId);
+    await rig.playVerse(firstVerseId);
+    await advanceTime(CLIP_MS);
+
+    await rig.playVerse(damagedVerseId);
+
+    expect(rig.phone.getSoundingClip()?.verseId).toBe(damagedVerseId);
+  });
+
+  test('stays cached on ios, after one request, when it cannot be replaced', async () => {
+    const rig = await createRig('ios', { cachedVerseIds: ['18.76', '18.77', '18.78'] });
+    damageFile(rig, '18.77');
+    rig.phone.goOffline();
+
+    await rig.playVerse('18.76');
+    await advanceTime(2 * CLIP_MS);
+
+    expect(rig.getClipState('18.77')).toBe('cached');
+    expect(rig.listRequestedVerseIds()).toEqual(['18.77']);
+  });
+
+  test('is not replaced on ios after the audio was cleared', async () => {
+    const rig = await createRig('ios', { cachedVerseIds: ['18.77', '18.78'] });
+    damageFile(rig, '18.77');
+    rig.phone.network.latencyMs = 2 * START_MS;
+    await rig.playVerse('18.77');
+
+    await rig.audioCache.clearAudio();
+    await advanceTime(CLIP_MS);
+
+    expect(rig.phone.listFileNames()).toEqual([]);
+  });
+
+  test('is not suspected on ios when the lock screen skips two verses at once', async () => {
+    const rig = await createRig('ios', { cachedVerseIds: ['18.76', '18.77', '18.78'] });
+    await rig.playVerse('18.76');
+
+    rig.phone.pressLockScreenButton('next');
+    rig.phone.pressLockScreenButton('next');
+    await advanceTime(START_MS);
+
+    expect(rig.phone.requests).toEqual([]);
+  });
+
   test('does not leave ios loading', async () => {
     const rig = await createRig('ios', { cachedVerseIds: ['18.78'] });
     damageFile(rig, '18.78');

@@ -224,7 +224,7 @@ describe.each(PLATFORMS)('a locked %s phone, with timers frozen', (platform) => 
 });
 
 describe('audio focus on android', () => {
-  test('shows a verse as paused when focus is refused at its start', async () => {
+  test('shows a verse as paused when focus is delayed at its start', async () => {
     const rig = await createRig('android');
     rig.phone.startCall();
 
@@ -233,7 +233,18 @@ describe('audio focus on android', () => {
     expect(rig.getState().status).toBe('paused');
   });
 
-  test('shows a verse as paused when focus is refused on resume', async () => {
+  test('follows a verse that starts when the delayed focus is granted', async () => {
+    const rig = await createRig('android');
+    rig.phone.startCall();
+    await rig.playVerse('2.1');
+
+    rig.phone.endCall();
+    await advanceTime(100);
+
+    expect(rig.getState()).toMatchObject({ status: 'playing', verseId: '2.1' });
+  });
+
+  test('shows a verse as paused when focus is delayed on resume', async () => {
     const rig = await createRig('android');
     await rig.playVerse('2.1');
     rig.phone.startCall();

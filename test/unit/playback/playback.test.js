@@ -199,6 +199,30 @@ describe.each(PLATFORMS)('playback on %s', (platform) => {
     expect(rig.position.getState().verseId).toBe('9.22');
   });
 
+  test("keeps the reader's position on a voice change after the queue has ended", async () => {
+    const rig = await createRig(platform);
+    await rig.playVerse('18.78');
+    await advanceTime(CLIP_MS);
+    rig.position.savePosition({ verseId: '9.22', mood: null });
+
+    rig.settings.updateSettings({ voice: 'male' });
+    await advanceTime(0);
+
+    expect(rig.position.getState().verseId).toBe('9.22');
+  });
+
+  test("keeps the reader's position when the paused offset moves by a few milliseconds", async () => {
+    const rig = await createRig(platform);
+    await rig.playVerse('2.47');
+    rig.playback.pause();
+    rig.position.savePosition({ verseId: '9.22', mood: null });
+
+    rig.phone.getAudio().playlists[0].seekTo(rig.getProgress().offsetMs + 30);
+    await advanceTime(100);
+
+    expect(rig.position.getState().verseId).toBe('9.22');
+  });
+
   test('ignores every command but play while idle', async () => {
     const rig = await createRig(platform);
     const { pause, resume, seekTo, seekBy, skipToNext, skipToPrevious } = rig.playback;
