@@ -36,6 +36,7 @@ export default defineConfig([
   globalIgnores(['build/', 'dev/build/', '**/.expo/', 'test-results/', 'android/', 'ios/']),
   expoConfig,
   {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     rules: {
       'no-empty': 'error',
       'import/extensions': ['error', 'ignorePackages'],

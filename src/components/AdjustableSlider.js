@@ -9,7 +9,8 @@ export function AdjustableSlider({ label, valueText, onAdjust, style, ...sliderP
   return (
     <View
       accessible
-      role="slider"
+      // iOS does not give role="slider" the adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

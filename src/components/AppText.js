@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { colors } from '../theme/colors.js';
 import { getTextStyle, hasDevanagari } from '../theme/textStyle.js';
@@ -7,7 +8,7 @@ import { DEVANAGARI_BASELINE_SHIFT_EM } from '../theme/typography.js';
  * All of the app's text. The font follows the script of `children`, which is a string or a number.
  * `variant` is a key of `textVariants`, `color` a key of `colors`, and `face` regular, italic or semibold.
  */
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'textPrimary',
   face,
@@ -29,4 +30,4 @@ export function AppText({
       {children}
     </Text>
   );
-}
+});

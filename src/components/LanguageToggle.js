@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAppModel, useSetting } from '../context/appModel.js';
+import { useAppModel } from '../context/appModel.js';
+import { useLanguage } from '../context/LanguageScope.js';
 import { SegmentedControl } from './SegmentedControl.js';
 
 const LANGUAGES = [
@@ -18,7 +19,7 @@ export function LanguageToggle({ isExpanded = false }) {
         label: isExpanded ? name : code,
         accessibilityLabel: name,
       }))}
-      selectedValue={useSetting('language')}
+      selectedValue={useLanguage()}
       onSelect={(language) => settings.updateSettings({ language })}
       isStretched={isExpanded}
     />

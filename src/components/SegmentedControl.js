@@ -48,6 +48,8 @@ const styles = StyleSheet.create({
   segment: { padding: 3 },
   stretched: { flex: 1 },
   thumb: {
+    // Keeps the view from being flattened, after which Android would draw its background without the radius.
+    overflow: 'hidden',
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -13,11 +13,14 @@ export function useLifecycleTracking(lifecycle) {
       midnightTimer = setTimeout(refreshDate, getMsUntilMidnight());
     }
 
-    refreshDate();
-    const subscription = AppState.addEventListener('change', (appState) => {
+    function handleAppState(appState) {
       refreshDate();
       lifecycle.setState({ isForeground: appState === 'active' });
-    });
+    }
+
+    // The interface is mounted only to be shown, and its "active" event can come before this listener.
+    handleAppState('active');
+    const subscription = AppState.addEventListener('change', handleAppState);
     return () => {
       clearTimeout(midnightTimer);
       subscription.remove();

@@ -12,13 +12,9 @@ const THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.screenBackground },
 };
 
-// iOS 26 pops a screen on a swipe anywhere in it, which would take the reader's swipe to the previous verse.
+// iOS 26 pops a screen on a swipe anywhere in it, which would take the reader's and the scrubber's drags.
 const READER_OPTIONS = { fullScreenGestureEnabled: false };
-const PLAYER_OPTIONS = {
-  animation: 'slide_from_bottom',
-  gestureDirection: 'vertical',
-  fullScreenGestureEnabled: false,
-};
+const PLAYER_OPTIONS = { ...READER_OPTIONS, animation: 'slide_from_bottom' };
 
 /** Screens that cover the tab bar. Each one's module is evaluated when it is first opened. */
 export function RootNavigator() {

@@ -1,13 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ErrorBoundary } from '../components/ErrorBoundary.js';
+import { LanguageScope } from '../context/LanguageScope.js';
 
 export function useStackOptions() {
   const isMotionReduced = useReducedMotion();
   return { headerShown: false, ...(isMotionReduced && { animation: 'none' }) };
 }
 
-export function renderScreenLayout({ navigation, children }) {
+function ScreenLayout({ navigation, children }) {
   return (
-    <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</ErrorBoundary>
+    <LanguageScope isVisible={useIsFocused()}>
+      <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+        {children}
+      </ErrorBoundary>
+    </LanguageScope>
   );
+}
+
+export function renderScreenLayout(layoutProps) {
+  return <ScreenLayout {...layoutProps} />;
 }

@@ -19,6 +19,7 @@ Notifications.setNotificationHandler({
 function createChannel() {
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Daily reminder · रोज़ का रिमाइंडर',
+    // eslint-disable-next-line import/namespace -- The rule misses this export, which comes through `export *`.
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }

@@ -1,7 +1,7 @@
 import { CHAPTERS } from '../data/chapters.js';
 import { getChapterVerses } from '../data/verses.js';
-import { createI18n } from '../i18n/createI18n.js';
 import { formatQueueTitle, formatReminderText, formatVerseReference } from '../i18n/formatters.js';
+import { getI18n } from '../i18n/getI18n.js';
 import { createBookmarksStore } from './bookmarksStore.js';
 import { createRecitation } from './createRecitation.js';
 import { createLifecycleStore } from './lifecycleStore.js';
@@ -24,7 +24,6 @@ export function createAppModel(services) {
   const readMarks = createReadMarksStore(persistence);
   const bookmarks = createBookmarksStore(persistence);
   const streak = createStreakStore(persistence);
-  const i18n = createI18n(settings);
 
   function recordVerseRead(verseId) {
     readMarks.markRead(verseId);
@@ -32,10 +31,12 @@ export function createAppModel(services) {
   }
 
   function getLockScreenMetadata({ verseId, mood }) {
+    const { language } = settings.getState();
+    const { t } = getI18n(language);
     return {
-      title: formatVerseReference(i18n.t, verseId),
-      artist: formatQueueTitle({ verseId, mood }, settings.getState().language),
-      albumTitle: i18n.t('common.appName'),
+      title: formatVerseReference(t, verseId),
+      artist: formatQueueTitle({ verseId, mood }, language),
+      albumTitle: t('common.appName'),
     };
   }
 
@@ -52,7 +53,8 @@ export function createAppModel(services) {
   const reminder = createReminderStore({
     reminders: services.reminders,
     settings,
-    getReminderText: (currentSettings) => formatReminderText(i18n.t, currentSettings),
+    getReminderText: (currentSettings) =>
+      formatReminderText(getI18n(currentSettings.language).t, currentSettings),
   });
 
   const quiz = createQuiz({
@@ -63,7 +65,7 @@ export function createAppModel(services) {
     onAnswer: (isCorrect) => services.haptics.signalAnswer(isCorrect),
   });
 
-  async function load() {
+  async function loadStores() {
     await Promise.all([settings, position, readMarks, bookmarks, streak].map((store) => store.load()));
     await Promise.all([recitation.load(), quiz.load()]);
     reminder.startSynchronizing();
@@ -72,6 +74,13 @@ export function createAppModel(services) {
       reminder.synchronize();
       persistence.retryFailedWrites();
     });
+  }
+
+  let loading;
+
+  function load() {
+    loading ??= loadStores();
+    return loading;
   }
 
   return {
@@ -86,7 +95,6 @@ export function createAppModel(services) {
     streak,
     reminder,
     quiz,
-    i18n,
     playback: recitation.playback,
     audioCache: recitation.audioCache,
     chapterDownload: recitation.chapterDownload,

@@ -16,7 +16,7 @@ export function createReminderStore({ reminders, settings, getReminderText }) {
 
   function applyPermission(isGranted) {
     store.setState({ problem: isGranted ? null : 'permissionDenied' });
-    settings.updateSettings({ reminderOn: isGranted });
+    if (settings.getState().reminderOn !== isGranted) settings.updateSettings({ reminderOn: isGranted });
   }
 
   async function applySettings() {

@@ -15,13 +15,13 @@ test('seeks forward ten seconds', async () => {
 
   await pressButton('Forward 10 seconds');
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:10 of 0:30' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:10 of 0:30' });
 });
 
 test('lets a screen reader adjust the scrubber', async () => {
   const { phone } = await launchInPlayer();
 
-  await fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await advanceTime(100);

@@ -27,7 +27,9 @@ async function launchWithOneClip() {
 }
 
 const increaseTextSize = () =>
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
 
 test('stores the voice', async () => {
   const device = await launchInSettings();
@@ -50,7 +52,7 @@ test('does not raise the text size above 150%', async () => {
 
   await increaseTextSize();
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '150%' });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '150%' });
 });
 
 test('keeps the audio when clearing is cancelled', async () => {

@@ -7,9 +7,8 @@
  * language, and `capture(name)` writes build/screenshots/PROJECT/NAME.png and fails on a serious axe finding.
  * `actions` holds the shared steps of actions.js.
  */
-import AxeBuilder from '@axe-core/playwright';
-import { createStore } from 'zustand/vanilla';
-import { createI18n } from '../../src/i18n/createI18n.js';
+import { AxeBuilder } from '@axe-core/playwright';
+import { getI18n } from '../../src/i18n/getI18n.js';
 import { test as appTest, expect } from '../e2e/support/fixtures.js';
 import { createSettingsEntry } from '../support/storageEntries.js';
 import { createActions } from './actions.js';
@@ -43,7 +42,7 @@ export const test = appTest.extend({
   fontScale: [1, { option: true }],
 
   async t({ language }, provide) {
-    await provide(createI18n(createStore(() => ({ language }))).t);
+    await provide(getI18n(language).t);
   },
 
   async launch({ page, launchApp, language, textScale, fontScale }, provide) {

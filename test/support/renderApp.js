@@ -68,10 +68,19 @@ function settleScreen() {
   return advanceTime(SETTLE_MS);
 }
 
-export async function renderApp({ phone, ...services }) {
+/** Mounts a new interface on the running `services`, as Android does when it recreates the activity. */
+export async function mountInterface(services) {
   await cleanup();
-  await render(<App services={{ ...services, ...phone.launchApp() }} />);
+  await render(<App services={services} />);
   await settleScreen();
+}
+
+/** Resolves to the services of this launch. */
+export async function renderApp({ phone, ...deviceServices }) {
+  await cleanup();
+  const services = { ...deviceServices, ...phone.launchApp() };
+  await mountInterface(services);
+  return services;
 }
 
 export async function pressElement(element) {

@@ -1,5 +1,4 @@
-import { createStore } from 'zustand/vanilla';
-import { createI18n } from '../../src/i18n/createI18n.js';
+import { getI18n } from '../../src/i18n/getI18n.js';
 import { en } from '../../src/i18n/en/index.js';
 import {
   formatClockTime,
@@ -8,8 +7,6 @@ import {
   formatRelativeDate,
 } from '../../src/i18n/formatters.js';
 import { hi } from '../../src/i18n/hi/index.js';
-
-const createTranslator = (language) => createI18n(createStore(() => ({ language }))).t;
 
 function listKeys(resources, prefix = '') {
   return Object.entries(resources).flatMap(([name, value]) =>
@@ -23,7 +20,9 @@ test('has the same keys in Hindi and English', () => {
 
 test('chooses plural forms on an engine without Intl.PluralRules', () => {
   const pluralRules = jest.replaceProperty(globalThis, 'Intl', {});
-  const t = createTranslator('en');
+  // A fresh module, because an instance caches its plural rule.
+  jest.resetModules();
+  const { t } = require('../../src/i18n/getI18n.js').getI18n('en');
 
   const texts = [1, 5].map((count) => t('dailyPath.dayCount', { count }));
   pluralRules.restore();
@@ -45,7 +44,7 @@ test.each([
   ['2027-01-02', '2 Jan'],
   ['2026-12-31', '31 Dec 2026'],
 ])('formats the date %s as %s', (date, expectedText) => {
-  expect(formatRelativeDate(createTranslator('en'), date, '2027-01-11', 'en')).toBe(expectedText);
+  expect(formatRelativeDate(getI18n('en').t, date, '2027-01-11', 'en')).toBe(expectedText);
 });
 
 test.each([
@@ -53,7 +52,7 @@ test.each([
   [1, '0.1 MB'],
   [9_400_000, '9.4 MB'],
 ])('formats %i bytes as %s', (byteCount, expectedText) => {
-  expect(formatMegabytes(createTranslator('en'), byteCount)).toBe(expectedText);
+  expect(formatMegabytes(getI18n('en').t, byteCount)).toBe(expectedText);
 });
 
 test('formats a duration as minutes and whole seconds', () => {

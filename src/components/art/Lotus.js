@@ -1,8 +1,13 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { LOTUS } from '../../theme/artwork.js';
 import { colors } from '../../theme/colors.js';
 
-export function Lotus({ width, strokeColor = colors.accent, fillColor = colors.accentTint }) {
+export const Lotus = memo(function Lotus({
+  width,
+  strokeColor = colors.accent,
+  fillColor = colors.accentTint,
+}) {
   return (
     <Svg width={width} height={width / LOTUS.aspectRatio} viewBox={LOTUS.viewBox} aria-hidden>
       {LOTUS.petalPaths.map((path) => (
@@ -17,4 +22,4 @@ export function Lotus({ width, strokeColor = colors.accent, fillColor = colors.a
       ))}
     </Svg>
   );
-}
+});

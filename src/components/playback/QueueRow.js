@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlaybackState, useSetting } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { useClipState } from '../../context/useClipState.js';
 import { getMeaning, getVerse } from '../../data/verses.js';
 import { selectIsCurrentVerse } from '../../stores/playbackSelectors.js';
@@ -16,7 +17,7 @@ import { ClipStateIcon } from './ClipStateIcon.js';
 export function QueueRow({ verseId, mood, meaningLineCount, onPress, style }) {
   const { t } = useTranslation();
   const verse = getVerse(verseId);
-  const meaning = getMeaning(verse, useSetting('language'));
+  const meaning = getMeaning(verse, useLanguage());
   const clipState = useClipState(verseId, useSetting('voice'));
   const isCurrent = usePlaybackState((state) => selectIsCurrentVerse(state, { verseId, mood }));
   const stateLabel = t(isCurrent ? 'player.nowPlaying' : `player.clipState.${clipState}`);

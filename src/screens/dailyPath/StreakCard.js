@@ -6,7 +6,8 @@ import { Diya } from '../../components/art/Diya.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { IconTile } from '../../components/IconTile.js';
-import { useAppModel, useSetting, useToday } from '../../context/appModel.js';
+import { useAppModel, useToday } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { getCurrentStreak, getRecentDays, isActiveToday } from '../../engine/streak.js';
 import { formatLocalDate } from '../../i18n/formatters.js';
 import { colors } from '../../theme/colors.js';
@@ -20,7 +21,7 @@ const DAY_ICONS = {
 
 function DayMarker({ date, status }) {
   const { t } = useTranslation();
-  const language = useSetting('language');
+  const language = useLanguage();
   const label = `${formatLocalDate(date, 'EEEE', language)}: ${t(`dailyPath.dayStatus.${status}`)}`;
   return (
     <View accessible role="img" aria-label={label} style={styles.day}>
@@ -44,7 +45,7 @@ function getMessageKind({ dayCount, isDone, recentDays }) {
 
 export function StreakCard() {
   const { t } = useTranslation();
-  const language = useSetting('language');
+  const language = useLanguage();
   const today = useToday();
   const streak = useStore(useAppModel().streak);
   const dayCount = getCurrentStreak(streak, today);

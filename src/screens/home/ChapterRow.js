@@ -7,7 +7,8 @@ import { ChapterBadge } from '../../components/ChapterBadge.js';
 import { Icon } from '../../components/Icon.js';
 import { ListRow } from '../../components/ListRow.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
-import { useAppModel, useSetting } from '../../context/appModel.js';
+import { useAppModel } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { useIsNarrow } from '../../context/useIsNarrow.js';
 import { getChapterName } from '../../data/chapters.js';
 import { countReadVerses, getOpeningVerseId, getPercent } from '../../engine/progress.js';
@@ -35,7 +36,7 @@ export function ChapterRow({ chapter }) {
   const { readMarks } = useAppModel();
   const readCount = useStore(readMarks, (state) => countReadVerses(state.readAtByVerseId, chapter.number));
   const total = chapter.verseCount;
-  const name = getChapterName(chapter.number, useSetting('language'));
+  const name = getChapterName(chapter.number, useLanguage());
   const progressLabel =
     readCount === total ? t('home.chapterFinished') : t('home.readProgress', { readCount, total });
 

@@ -7,7 +7,8 @@ import { RowGroup } from '../../components/Card.js';
 import { IconTile } from '../../components/IconTile.js';
 import { QueueRow } from '../../components/playback/QueueRow.js';
 import { Screen, ScrollContent } from '../../components/Screen.js';
-import { useAppModel, useSetting } from '../../context/appModel.js';
+import { useAppModel } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { MOOD_LISTS } from '../../data/moods.js';
 import { MOOD_ICONS } from '../../theme/moodIcons.js';
 import { spacing } from '../../theme/spacing.js';
@@ -16,7 +17,7 @@ import { spacing } from '../../theme/spacing.js';
 export function MoodScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { playback } = useAppModel();
-  const language = useSetting('language');
+  const language = useLanguage();
   const { mood } = route.params;
   const { verseIds, title, introduction } = MOOD_LISTS[mood];
 

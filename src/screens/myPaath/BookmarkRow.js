@@ -11,7 +11,8 @@ import { Quote } from '../../components/Quote.js';
 import { SanskritText } from '../../components/SanskritText.js';
 import { Touchable } from '../../components/Touchable.js';
 import { VerseTag } from '../../components/VerseTag.js';
-import { useSetting, useToday } from '../../context/appModel.js';
+import { useToday } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { useBookmarkActions } from '../../context/useBookmarkActions.js';
 import { getMeaning, getVerse } from '../../data/verses.js';
 import { getLocalDate } from '../../engine/localDate.js';
@@ -38,7 +39,7 @@ function SwipeAction({ icon, label, background, onPress }) {
 export const BookmarkRow = memo(function BookmarkRow({ bookmark }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const language = useSetting('language');
+  const language = useLanguage();
   const today = useToday();
   const { verseId, note, createdAt } = bookmark;
   const { editNote, removeBookmark } = useBookmarkActions(verseId);

@@ -50,7 +50,7 @@ export function MyPaathScreen({ navigation }) {
           />
         }
         contentContainerStyle={styles.content}
-        initialNumToRender={5}
+        initialNumToRender={4}
         windowSize={5}
       />
     </Screen>

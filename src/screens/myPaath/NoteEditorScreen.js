@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText.js';
 import { SanskritText } from '../../components/SanskritText.js';
 import { TextEditor } from '../../components/TextEditor.js';
-import { useAppModel, useSetting } from '../../context/appModel.js';
+import { useAppModel } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { getMeaning, getVerse } from '../../data/verses.js';
 import { MAX_NOTE_LENGTH } from '../../engine/userText.js';
 import { selectBookmark } from '../../stores/bookmarksStore.js';
@@ -16,7 +17,7 @@ import { spacing } from '../../theme/spacing.js';
 export function NoteEditorScreen({ route }) {
   const { t } = useTranslation();
   const { bookmarks } = useAppModel();
-  const language = useSetting('language');
+  const language = useLanguage();
   const { verseId } = route.params;
   const verse = getVerse(verseId);
   const note = useStore(bookmarks, (state) => selectBookmark(state, verseId)?.note ?? '');

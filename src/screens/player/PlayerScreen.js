@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
@@ -11,6 +12,7 @@ import { PlaybackNotice } from '../../components/playback/PlaybackNotice.js';
 import { QueueEndNotice } from '../../components/playback/QueueEndNotice.js';
 import { Footer, Screen } from '../../components/Screen.js';
 import { usePlaybackState, useSetting } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { getMeaning, getVerse } from '../../data/verses.js';
 import { formatQueueTitle } from '../../i18n/formatters.js';
 import { colors } from '../../theme/colors.js';
@@ -25,9 +27,10 @@ const GRADIENT = [colors.primary, colors.primaryDark];
 
 export function PlayerScreen({ navigation }) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const { width } = useWindowDimensions();
   const { verseId, mood, voice } = usePlaybackState();
-  const language = useSetting('language');
+  const language = useLanguage();
   const textScale = useSetting('textScale');
   const [isQueueOpen, setIsQueueOpen] = useState(false);
   // Playback can stop while this screen is still mounted beneath another one.
@@ -35,7 +38,7 @@ export function PlayerScreen({ navigation }) {
 
   return (
     <LinearGradient colors={GRADIENT} style={styles.background}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <View style={styles.mandala}>
         <Mandala size={Math.min(width * 1.4, 820)} opacity={0.1} color={colors.onPrimaryAccent} />
       </View>

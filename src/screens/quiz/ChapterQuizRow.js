@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import { ChapterBadge } from '../../components/ChapterBadge.js';
 import { Icon } from '../../components/Icon.js';
 import { ListRow } from '../../components/ListRow.js';
-import { useAppModel, useSetting } from '../../context/appModel.js';
+import { useAppModel } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { useQuizNavigation } from '../../context/useQuizNavigation.js';
 import { countReadVerses, getOpeningVerseId } from '../../engine/progress.js';
 import { getBestScore } from '../../engine/quiz/historySummary.js';
@@ -22,7 +23,7 @@ export function ChapterQuizRow({ chapter: { number, nameSa, nameEn, verseCount }
     (state) => verseCount - countReadVerses(state.readAtByVerseId, number),
   );
   const bestScore = useStore(quiz.history, ({ summary }) => getBestScore(summary, 'chapter', number));
-  const name = useSetting('language') === 'hi' ? nameSa : nameEn;
+  const name = useLanguage() === 'hi' ? nameSa : nameEn;
   const isLocked = unreadCount > 0;
   const questionCount = getQuestionCount('chapter');
 

@@ -4,7 +4,8 @@ import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { HeroCard } from '../../components/HeroCard.js';
 import { TextButton } from '../../components/TextButton.js';
-import { useSetting, useToday } from '../../context/appModel.js';
+import { useToday } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { useDailyQuiz } from '../../context/useDailyQuiz.js';
 import { useQuizNavigation } from '../../context/useQuizNavigation.js';
 import { formatLocalDate } from '../../i18n/formatters.js';
@@ -12,7 +13,7 @@ import { spacing } from '../../theme/spacing.js';
 
 export function DailyQuizCard() {
   const { t } = useTranslation();
-  const dateLabel = formatLocalDate(useToday(), 'EEEE, d MMMM', useSetting('language'));
+  const dateLabel = formatLocalDate(useToday(), 'EEEE, d MMMM', useLanguage());
   const { attempt, answeredCount, total } = useDailyQuiz();
   const { startQuiz, openResults } = useQuizNavigation();
 

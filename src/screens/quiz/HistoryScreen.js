@@ -9,7 +9,8 @@ import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
 import { TextButton } from '../../components/TextButton.js';
-import { useAppModel, useSetting, useToday } from '../../context/appModel.js';
+import { useAppModel, useToday } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { useQuizNavigation } from '../../context/useQuizNavigation.js';
 import { CHAPTERS } from '../../data/chapters.js';
 import { getBestScore } from '../../engine/quiz/historySummary.js';
@@ -48,7 +49,7 @@ function AttemptRow({ attempt }) {
   const { t } = useTranslation();
   const { openResults } = useQuizNavigation();
   const { mode, chapter, score, date } = attempt;
-  const dateLabel = formatRelativeDate(t, date, useToday(), useSetting('language'));
+  const dateLabel = formatRelativeDate(t, date, useToday(), useLanguage());
   return (
     <Card>
       <ScoreRow

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button.js';
 import { StorageProblemNotice } from '../../components/dock/StorageProblemNotice.js';
 import { Notice } from '../../components/Notice.js';
 import { Footer, ScrollContent } from '../../components/Screen.js';
-import { useSetting } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { useAnnouncement } from '../../context/useAnnouncement.js';
 import { useIsNarrow } from '../../context/useIsNarrow.js';
 import { getCurrentAnswer, getCurrentQuestion, isComplete } from '../../engine/quiz/session.js';
@@ -36,7 +36,7 @@ function getButtonKey(session) {
 /** One question, mounted anew for each. It keeps the language that it was first shown in. */
 export function QuestionPage({ session, onAnswer, onFiftyFifty, onContinue }) {
   const { t: translateCurrent } = useTranslation();
-  const currentLanguage = useSetting('language');
+  const currentLanguage = useLanguage();
   const [language] = useState(currentLanguage);
   const { t } = useTranslation(undefined, { lng: language });
   const isNarrow = useIsNarrow();

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
 import { TextButton } from '../../components/TextButton.js';
-import { useSetting } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { parseQuestionKey } from '../../engine/quiz/questionKey.js';
 import { colors } from '../../theme/colors.js';
 import { radii } from '../../theme/radii.js';
@@ -17,7 +17,7 @@ const TEXT_INDENT = ICON_SIZE + spacing.md;
 export function ResultRow({ answer: { questionKey, isCorrect } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const language = useSetting('language');
+  const language = useLanguage();
   const { kind, verseId } = parseQuestionKey(questionKey);
   const reference = t('common.verse', { verseId });
 

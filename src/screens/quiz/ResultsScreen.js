@@ -5,7 +5,8 @@ import { Button } from '../../components/Button.js';
 import { RowGroup } from '../../components/Card.js';
 import { Dock } from '../../components/dock/Dock.js';
 import { Footer, Screen, ScrollContent } from '../../components/Screen.js';
-import { useAppModel, useSetting, useToday } from '../../context/appModel.js';
+import { useAppModel, useToday } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { getAttemptAnswers } from '../../engine/quiz/attempt.js';
 import { formatRelativeDate } from '../../i18n/formatters.js';
 import { spacing } from '../../theme/spacing.js';
@@ -19,7 +20,7 @@ export function ResultsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { quiz } = useAppModel();
   const { attempt } = route.params;
-  const date = formatRelativeDate(t, attempt.date, useToday(), useSetting('language'));
+  const date = formatRelativeDate(t, attempt.date, useToday(), useLanguage());
   const nextMode = attempt.mode === 'daily' ? 'practice' : attempt.mode;
 
   function startNextQuiz() {

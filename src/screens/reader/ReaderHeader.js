@@ -8,7 +8,8 @@ import { IconButton } from '../../components/IconButton.js';
 import { LanguageToggle } from '../../components/LanguageToggle.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Touchable } from '../../components/Touchable.js';
-import { useAppModel, useSetting } from '../../context/appModel.js';
+import { useAppModel } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { useBookmarkActions } from '../../context/useBookmarkActions.js';
 import { useIsNarrow } from '../../context/useIsNarrow.js';
 import { getPercent } from '../../engine/progress.js';
@@ -32,7 +33,7 @@ function BookmarkButton({ verseId, disabled }) {
 
 export function ReaderHeader({ page, onOpenSheet }) {
   const { t } = useTranslation();
-  const language = useSetting('language');
+  const language = useLanguage();
   const isNarrow = useIsNarrow();
   const { verseId, ordinal } = page;
   const reference = formatVerseReference(t, verseId);

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
@@ -6,6 +6,7 @@ import { Lotus } from '../../components/art/Lotus.js';
 import { Padas } from '../../components/Padas.js';
 import { Section } from '../../components/Section.js';
 import { useSetting } from '../../context/appModel.js';
+import { LanguageScope, useLanguage } from '../../context/LanguageScope.js';
 import { getMeaning, getVerse } from '../../data/verses.js';
 import { insertTransliterationBreaks } from '../../engine/transliterationBreaks.js';
 import { colors } from '../../theme/colors.js';
@@ -24,7 +25,7 @@ function groupPadasBySpeaker({ speaker, firstLineSpeaker, padas }) {
 // Memoised, so that turning a page does not render its neighbours again.
 const VerseContent = memo(function VerseContent({ verseId }) {
   const { t } = useTranslation();
-  const language = useSetting('language');
+  const language = useLanguage();
   const textScale = useSetting('textScale');
   const verse = getVerse(verseId);
 
@@ -57,9 +58,11 @@ const VerseContent = memo(function VerseContent({ verseId }) {
 });
 
 export function VersePage({ verseId, isCurrent }) {
+  // A neighbouring page fills in a background render, after the current page has been shown.
+  const isFilled = useDeferredValue(true, isCurrent) || isCurrent;
   return (
     <ScrollView tabIndex={isCurrent ? 0 : -1} contentContainerStyle={styles.page}>
-      <VerseContent verseId={verseId} />
+      <LanguageScope isVisible={isCurrent}>{isFilled && <VerseContent verseId={verseId} />}</LanguageScope>
     </ScrollView>
   );
 }

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText.js';
 import { Grid } from '../../components/Grid.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Touchable } from '../../components/Touchable.js';
-import { useSetting } from '../../context/appModel.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { CHAPTERS, getChapter, getChapterName } from '../../data/chapters.js';
 import { getChapterVerseIds, parseVerseId } from '../../data/verseIds.js';
 import { colors } from '../../theme/colors.js';
@@ -58,7 +58,7 @@ function ChapterStrip({ selectedNumber, onSelect }) {
 
 export function VerseSheet({ currentVerseId, onSelect, onClose }) {
   const { t } = useTranslation();
-  const language = useSetting('language');
+  const language = useLanguage();
   const { width } = useWindowDimensions();
   const [chapterNumber, setChapterNumber] = useState(parseVerseId(currentVerseId).chapter);
   const columnCount = Math.floor((Math.min(width, MAX_CONTENT_WIDTH) - 2 * spacing.lg) / MIN_COLUMN_WIDTH);

@@ -1,11 +1,10 @@
-import { createStore } from 'zustand/vanilla';
 import { countSyllables } from '../../../src/engine/devanagari.js';
 import { buildQuestion } from '../../../src/engine/quiz/buildQuestion.js';
 import { isEligible } from '../../../src/engine/quiz/eligibility.js';
 import { isQuestionKey, parseQuestionKey, QUESTION_KINDS } from '../../../src/engine/quiz/questionKey.js';
 import { createRandom } from '../../../src/engine/quiz/random.js';
 import { haveSimilarLines, haveSimilarMeanings } from '../../../src/engine/quiz/similarity.js';
-import { createI18n } from '../../../src/i18n/createI18n.js';
+import { getI18n } from '../../../src/i18n/getI18n.js';
 import {
   describeOption,
   describePrompt,
@@ -49,7 +48,7 @@ function keepLetters(text) {
 describe.each(QUESTION_KINDS.flatMap((kind) => ['en', 'hi'].map((language) => [kind, language])))(
   'every %s question in %s',
   (kind, language) => {
-    const { t } = createI18n(createStore(() => ({ language })));
+    const { t } = getI18n(language);
     const getOptionTexts = ({ key, options }) =>
       options.map((option) => describeOption(key, option, language, t).text);
 

@@ -1,0 +1,23 @@
+import { createInstance } from 'i18next';
+import { en } from './en/index.js';
+import { hi } from './hi/index.js';
+
+function createI18n(language, translation) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    resources: { [language]: { translation } },
+    initAsync: false,
+    showSupportNotice: false,
+    // React Native renders text literally, so HTML escaping would corrupt it.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}
+
+const INSTANCES = { en: createI18n('en', en), hi: createI18n('hi', hi) };
+
+/** Returns the i18next instance of `language`. An instance never changes language; see `LanguageScope`. */
+export function getI18n(language) {
+  return INSTANCES[language];
+}
