@@ -44,7 +44,8 @@ export function App({ services }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppModelContext value={model}>
-          <LanguageScope isVisible>
+          {/* Each screen has its own scope; this one serves only the error boundary below. */}
+          <LanguageScope isVisible={false}>
             <StatusBar style="dark" />
             <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>
           </LanguageScope>

@@ -51,7 +51,7 @@ const VerseContent = memo(function VerseContent({ verseId }) {
         {getMeaning(verse, language)}
       </AppText>
       <Section title={t('reader.wordByWord')}>
-        <WordCells words={verse.words} language={language} textScale={textScale} />
+        <WordCells words={verse.words} textScale={textScale} />
       </Section>
     </>
   );

@@ -1,12 +1,23 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { SanskritText } from '../../components/SanskritText.js';
+import { useLanguage } from '../../context/LanguageScope.js';
 import { getGloss } from '../../data/verses.js';
 import { colors } from '../../theme/colors.js';
 import { radii } from '../../theme/radii.js';
 import { spacing } from '../../theme/spacing.js';
 
-export function WordCells({ words, language, textScale }) {
+// The glosses alone depend on the language, so a language change renders nothing else in the cells.
+function Gloss({ word, textScale }) {
+  return (
+    <AppText variant="control" align="center" scale={textScale}>
+      {getGloss(word, useLanguage())}
+    </AppText>
+  );
+}
+
+export const WordCells = memo(function WordCells({ words, textScale }) {
   return (
     <View style={styles.cells}>
       {words.map((word, index) => (
@@ -17,15 +28,13 @@ export function WordCells({ words, language, textScale }) {
           <AppText variant="control" face="italic" color="accentText" align="center" scale={textScale}>
             {word.sa}
           </AppText>
-          <AppText variant="control" align="center" scale={textScale}>
-            {getGloss(word, language)}
-          </AppText>
+          <Gloss word={word} textScale={textScale} />
         </View>
       ))}
       <View style={styles.lastRowFiller} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
