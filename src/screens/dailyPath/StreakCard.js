@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText.js';
 import { Diya } from '../../components/art/Diya.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { IconTile } from '../../components/IconTile.js';
-import { useAppModel, useToday } from '../../context/appModel.js';
 import { useLanguage } from '../../context/LanguageScope.js';
-import { getCurrentStreak, getRecentDays, isActiveToday } from '../../engine/streak.js';
+import { useStreak } from '../../context/useStreak.js';
+import { getRecentDays } from '../../engine/streak.js';
 import { formatLocalDate } from '../../i18n/formatters.js';
 import { colors } from '../../theme/colors.js';
 import { radii } from '../../theme/radii.js';
@@ -46,10 +45,7 @@ function getMessageKind({ dayCount, isDone, recentDays }) {
 export function StreakCard() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const today = useToday();
-  const streak = useStore(useAppModel().streak);
-  const dayCount = getCurrentStreak(streak, today);
-  const isDone = isActiveToday(streak, today);
+  const { streak, today, dayCount, isDone } = useStreak();
   const recentDays = getRecentDays(streak, today);
   const messageKind = getMessageKind({ dayCount, isDone, recentDays });
   const weekday = streak.graceUsedDate && formatLocalDate(streak.graceUsedDate, 'EEEE', language);

@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Diya } from '../../components/art/Diya.js';
 import { Grid } from '../../components/Grid.js';
 import { IconTile } from '../../components/IconTile.js';
 import { SummaryCard } from '../../components/SummaryCard.js';
-import { useAppModel, useToday } from '../../context/appModel.js';
 import { useIsNarrow } from '../../context/useIsNarrow.js';
-import { getCurrentStreak, isActiveToday } from '../../engine/streak.js';
+import { useStreak } from '../../context/useStreak.js';
 import { QuizCard } from './QuizCard.js';
 
 function StreakCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
-  const streak = useStore(useAppModel().streak);
-  const dayCount = getCurrentStreak(streak, today);
-  const isDone = isActiveToday(streak, today);
+  const { dayCount, isDone } = useStreak();
   const pendingKey = dayCount > 0 ? 'home.streakPending' : 'home.streakStart';
   return (
     <SummaryCard

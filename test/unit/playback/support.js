@@ -1,4 +1,4 @@
-import { selectClipState } from '../../../src/engine/audioCache/selectors.js';
+import { selectClipState, selectStoredBytes } from '../../../src/engine/audioCache/selectors.js';
 import { createMemoryStorage } from '../../fakes/memoryStorage.js';
 import { createFakePhone } from '../../fakes/phone.js';
 import { launchRecitation, seedCachedClips } from '../../fakes/recitationApp.js';
@@ -50,3 +50,8 @@ export async function createRig(platform, { cachedVerseIds = [], clipDurationMs 
   };
   return rig.restartApp();
 }
+
+export const getFileKey = (rig, verseId) => rig.phone.getFileKey({ verseId, voice: 'female' });
+export const getStoredBytes = (rig) => selectStoredBytes(rig.audioCache.state.getState());
+export const sumFileBytes = (rig) =>
+  [...rig.phone.disk.files.values()].reduce((sum, file) => sum + file.length, 0);
