@@ -110,7 +110,12 @@ export function TextEditor({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  saveButton: { minHeight: 44, marginRight: spacing.md, paddingHorizontal: spacing.lg },
+  saveButton: {
+    minHeight: 44,
+    marginLeft: spacing.sm,
+    marginRight: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
   content: { gap: spacing.sm },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   input: {
