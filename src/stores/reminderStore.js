@@ -20,7 +20,7 @@ export function createReminderStore({ reminders, settings, getReminderText }) {
   }
 
   async function applySettings() {
-    // A denied request is still the user's wish: it takes effect once the permission is granted.
+    // A denied request stays pending, and takes effect once the permission is granted.
     const isRequested = () =>
       settings.getState().reminderOn || store.getState().problem === 'permissionDenied';
     if (isRequested()) {
