@@ -80,6 +80,15 @@ test('a language change applies from the next question', async () => {
   expect(getOptionLabels()).toContain(getVerse('2.47').meaningHi);
 });
 
+test('feedback after a language change is in the language of its question', async () => {
+  await openSampleQuiz();
+  await pressElement(screen.getByRole('radio', { name: 'हिन्दी' }));
+
+  await pressButton('Krishna');
+
+  expect(screen.getByText('Not quite. It is Arjuna.')).toBeOnTheScreen();
+});
+
 test('cancelling the leave dialog keeps the question', async () => {
   await openSampleQuiz();
 
