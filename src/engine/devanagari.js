@@ -14,7 +14,7 @@ export function countSyllables(text) {
   return findAksharas(text).length;
 }
 
-const ZERO_WIDTH_SPACE = '\u200b';
+export const ZERO_WIDTH_SPACE = '\u200b';
 
 function splitLongWord(word, maxAksharaCount) {
   const aksharas = findAksharas(word);

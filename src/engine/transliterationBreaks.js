@@ -1,4 +1,4 @@
-const ZERO_WIDTH_SPACE = '\u200b';
+import { ZERO_WIDTH_SPACE } from './devanagari.js';
 
 // A shorter word fits a line on a 320 pt screen.
 const LONG_WORD_PATTERN = /[^ \n]{24,}/g;

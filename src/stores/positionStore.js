@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { MOODS } from '../data/moods.js';
-import { getQueueVerseIds } from '../engine/playback/queue.js';
+import { resolveQueueMood } from '../engine/playback/queue.js';
 import { timestampSchema, verseIdSchema, voiceSchema } from './schemas.js';
 
 // A release may drop a verse from a mood list; the position then resumes in chapter order.
 function resolveContext(position) {
-  const mood = getQueueVerseIds(position.mood).includes(position.verseId) ? position.mood : null;
+  const mood = resolveQueueMood(position.verseId, position.mood);
   return { ...position, mood, context: mood ? 'mood' : 'chapter' };
 }
 

@@ -1,11 +1,11 @@
-import { getQueueVerseIds } from './queue.js';
+import { getQueueVerseIds, resolveQueueMood } from './queue.js';
 
 // A queued clip is `{ verseId, voice, mood, queueIndex }`.
 
 const PREFETCH_COUNT = 5;
 
 export function createQueuedClip({ verseId, mood, voice }) {
-  const queueMood = getQueueVerseIds(mood).includes(verseId) ? (mood ?? null) : null;
+  const queueMood = resolveQueueMood(verseId, mood);
   return { verseId, voice, mood: queueMood, queueIndex: getQueueVerseIds(queueMood).indexOf(verseId) };
 }
 

@@ -5,3 +5,8 @@ import { VERSE_IDS } from '../../data/verseIds.js';
 export function getQueueVerseIds(mood) {
   return mood ? MOOD_LISTS[mood].verseIds : VERSE_IDS;
 }
+
+/** Returns `mood` when its list holds `verseId`, and otherwise null, for chapter order. */
+export function resolveQueueMood(verseId, mood) {
+  return mood && getQueueVerseIds(mood).includes(verseId) ? mood : null;
+}

@@ -1,17 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText.js';
 import { ChapterBadge } from '../../components/ChapterBadge.js';
 import { Icon } from '../../components/Icon.js';
 import { ListRow } from '../../components/ListRow.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
-import { useAppModel } from '../../context/appModel.js';
 import { useLanguage } from '../../context/LanguageScope.js';
+import { useChapterReading } from '../../context/useChapterReading.js';
 import { useIsNarrow } from '../../context/useIsNarrow.js';
 import { getChapterName } from '../../data/chapters.js';
-import { countReadVerses, getOpeningVerseId, getPercent } from '../../engine/progress.js';
+import { getPercent } from '../../engine/progress.js';
 import { spacing } from '../../theme/spacing.js';
 
 function ChapterProgress({ readCount, total }) {
@@ -32,19 +30,11 @@ function ChapterProgress({ readCount, total }) {
 
 export function ChapterRow({ chapter }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { readMarks } = useAppModel();
-  const readCount = useStore(readMarks, (state) => countReadVerses(state.readAtByVerseId, chapter.number));
+  const { readCount, openChapter } = useChapterReading(chapter.number);
   const total = chapter.verseCount;
   const name = getChapterName(chapter.number, useLanguage());
   const progressLabel =
     readCount === total ? t('home.chapterFinished') : t('home.readProgress', { readCount, total });
-
-  function openChapter() {
-    navigation.navigate('Reader', {
-      verseId: getOpeningVerseId(readMarks.getState().readAtByVerseId, chapter.number),
-    });
-  }
 
   return (
     <ListRow

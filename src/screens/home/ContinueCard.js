@@ -9,10 +9,11 @@ import { ProgressBar } from '../../components/ProgressBar.js';
 import { SanskritText } from '../../components/SanskritText.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useAppModel } from '../../context/appModel.js';
+import { useChapterReading } from '../../context/useChapterReading.js';
 import { getChapter } from '../../data/chapters.js';
 import { getVerse } from '../../data/verses.js';
 import { getQueueVerseIds } from '../../engine/playback/queue.js';
-import { countReadVerses, getPercent } from '../../engine/progress.js';
+import { getPercent } from '../../engine/progress.js';
 import { formatVerseReference } from '../../i18n/formatters.js';
 import { spacing } from '../../theme/spacing.js';
 
@@ -20,9 +21,7 @@ const PLAY_BUTTON_SIZE = 52;
 
 function useQueueProgress(verse, mood) {
   const { t } = useTranslation();
-  const readCount = useStore(useAppModel().readMarks, (state) =>
-    countReadVerses(state.readAtByVerseId, verse.chapter),
-  );
+  const { readCount } = useChapterReading(verse.chapter);
   if (mood) {
     const verseIds = getQueueVerseIds(mood);
     const position = verseIds.indexOf(verse.id) + 1;

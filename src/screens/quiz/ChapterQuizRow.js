@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ChapterBadge } from '../../components/ChapterBadge.js';
@@ -6,8 +5,8 @@ import { Icon } from '../../components/Icon.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useAppModel } from '../../context/appModel.js';
 import { useLanguage } from '../../context/LanguageScope.js';
+import { useChapterReading } from '../../context/useChapterReading.js';
 import { useQuizNavigation } from '../../context/useQuizNavigation.js';
-import { countReadVerses, getOpeningVerseId } from '../../engine/progress.js';
 import { getBestScore } from '../../engine/quiz/historySummary.js';
 import { getQuestionCount } from '../../engine/quiz/modes.js';
 import { formatScore, joinDetails } from './modeText.js';
@@ -15,13 +14,10 @@ import { formatScore, joinDetails } from './modeText.js';
 /** Starts the chapter's quiz. While that is locked, the row opens the first unread verse. */
 export function ChapterQuizRow({ chapter: { number, nameSa, nameEn, verseCount } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { readMarks, quiz } = useAppModel();
+  const { quiz } = useAppModel();
   const { startQuiz } = useQuizNavigation();
-  const unreadCount = useStore(
-    readMarks,
-    (state) => verseCount - countReadVerses(state.readAtByVerseId, number),
-  );
+  const { readCount, openChapter } = useChapterReading(number);
+  const unreadCount = verseCount - readCount;
   const bestScore = useStore(quiz.history, ({ summary }) => getBestScore(summary, 'chapter', number));
   const name = useLanguage() === 'hi' ? nameSa : nameEn;
   const isLocked = unreadCount > 0;
@@ -39,12 +35,6 @@ export function ChapterQuizRow({ chapter: { number, nameSa, nameEn, verseCount }
     return <Icon name="chevron-right" color="textMuted" />;
   }
 
-  function openUnreadVerse() {
-    navigation.navigate('Reader', {
-      verseId: getOpeningVerseId(readMarks.getState().readAtByVerseId, number),
-    });
-  }
-
   return (
     <ListRow
       aria-label={`${t('quiz.modes.chapter', { chapter: number })}, ${name}, ${getStatus()}`}
@@ -52,7 +42,7 @@ export function ChapterQuizRow({ chapter: { number, nameSa, nameEn, verseCount }
       title={name}
       subtitle={getStatus()}
       trailing={getTrailingIcon()}
-      onPress={isLocked ? openUnreadVerse : () => startQuiz('chapter', number)}
+      onPress={isLocked ? openChapter : () => startQuiz('chapter', number)}
     />
   );
 }
